@@ -1,0 +1,25 @@
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): void;
+}
+
+export interface DeviceInfo {
+  /** Stable across launches and app updates. */
+  getDeviceId(): string;
+  getDeviceName(): string;
+  getAppVersion(): string;
+}
+
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
+
+/** Verifies the device owner with biometrics or the device passcode. */
+export interface AppLock {
+  /** False when the device has no passcode. */
+  isAvailable(): Promise<boolean>;
+  /** Resolves to false when the user cancels or fails the prompt. */
+  authenticateUser(promptTitle: string): Promise<boolean>;
+}

@@ -1,0 +1,25 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { getDeviceNameSync, getUniqueIdSync, getVersion } from 'react-native-device-info';
+
+import type { PlatformAdapters } from '../platform-adapters';
+import { classifyNetworkFailure } from './classify-network-failure';
+import { keychainAppLock } from './keychain-app-lock';
+import { keychainSecureStorage } from './keychain-secure-storage';
+import { createMmkvKeyValueStorage } from './mmkv-key-value-storage';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { photoLibraryImagePicker } from './photo-library-image-picker';
+import { pulsarHaptics } from './pulsar-haptics';
+
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    secureStorage: keychainSecureStorage,
+    keyValueStorage: createMmkvKeyValueStorage(),
+    clipboard: { getText: () => Clipboard.getString(), setText: (text) => Clipboard.setString(text) },
+    deviceInfo: { getDeviceId: getUniqueIdSync, getDeviceName: getDeviceNameSync, getAppVersion: getVersion },
+    haptics: pulsarHaptics,
+    appLock: keychainAppLock,
+    imagePicker: photoLibraryImagePicker,
+    DateTimePicker: NativeDateTimePicker,
+    classifyNetworkFailure,
+  };
+}

@@ -1,0 +1,27 @@
+import { createContext, useContext } from 'react';
+
+import type { AppLock, Clipboard, DeviceInfo, Haptics } from './device';
+import type { NetworkFailureClassifier } from './network-failure';
+import type { DateTimePicker, ImagePicker } from './pickers';
+import type { KeyValueStorage, SecureStorage } from './storage';
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export interface PlatformAdapters {
+  secureStorage: SecureStorage;
+  keyValueStorage: KeyValueStorage;
+  clipboard: Clipboard;
+  deviceInfo: DeviceInfo;
+  haptics: Haptics;
+  appLock: AppLock;
+  imagePicker: ImagePicker;
+  DateTimePicker: DateTimePicker;
+  classifyNetworkFailure: NetworkFailureClassifier;
+}
+
+export const PlatformAdaptersContext = createContext<PlatformAdapters | null>(null);
+
+export function usePlatformAdapters(): PlatformAdapters {
+  const platformAdapters = useContext(PlatformAdaptersContext);
+  if (!platformAdapters) throw new Error('usePlatformAdapters requires a PlatformAdaptersContext provider');
+  return platformAdapters;
+}

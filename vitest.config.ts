@@ -1,0 +1,34 @@
+import { configDefaults, defineConfig } from 'vitest/config';
+
+const INTEROP_TESTS = '**/*.interop.test.ts';
+
+export default defineConfig({
+  test: {
+    // Tests start real agent processes and browsers, which are slow on a loaded machine.
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 30_000 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{packages/shared,apps/server}/**/*.test.ts'],
+          exclude: [...configDefaults.exclude, INTEROP_TESTS, 'apps/server/dev/sample-repos/**'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          exclude: [...configDefaults.exclude, INTEROP_TESTS],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'interop', include: [INTEROP_TESTS] },
+      },
+    ],
+  },
+});
