@@ -1,0 +1,96 @@
+import path from 'node:path';
+
+import { formatName, isUnknown, UNKNOWN } from '../placeholders';
+import { consumeWork, type Scope } from '../scope';
+import { getFileStats, isInside, resolveFrom } from './resolve-path';
+import { isCredentialPath, isProtectedPath } from './sensitive-paths';
+
+/** `list` reads names and metadata only. `use` may read or write, as a build tool does with its arguments. */
+export type PathAccess = 'list' | 'read' | 'use' | 'write' | 'delete';
+
+const VERBS: Record<PathAccess, string> = {
+  list: 'List',
+  read: 'Read',
+  use: 'Use',
+  write: 'Edit',
+  delete: 'Delete',
+};
+const STREAM_PATH = /^(-|\/dev\/(null|stdin|stdout|stderr|fd\/\d+))$/;
+const DISK_DEVICE = /^\/dev\/(r?disk|[shv]d[a-z]|xvd|nvme|mmcblk|mapper|md\d|loop)/;
+const MAX_PATH_LENGTH = 1024;
+
+export function isStreamPath(filePath: string): boolean {
+  return STREAM_PATH.test(filePath);
+}
+
+/** Returns the physical path, or null when it is unknown until run time. */
+export function resolvePath(scope: Scope, filePath: string): string | null {
+  const fullPath = path.isAbsolute(filePath) ? filePath : `${scope.workingDirectory}/${filePath}`;
+  if (isUnknown(fullPath) || fullPath.includes('\n') || fullPath.length > MAX_PATH_LENGTH) return null;
+  consumeWork(scope, 'steps');
+  return resolveFrom('/', fullPath);
+}
+
+export function getPathStats(scope: Scope, filePath: string) {
+  const resolvedPath = resolvePath(scope, filePath);
+  return resolvedPath === null ? undefined : getFileStats(resolvedPath);
+}
+
+export function formatPath(scope: Scope, filePath: string): string {
+  const absolutePath = path.resolve(scope.workingDirectory, filePath);
+  let displayPath = absolutePath;
+  if (isInside(scope.worktree, absolutePath)) {
+    displayPath = path.relative(scope.worktree, absolutePath) || 'the worktree';
+  } else if (isInside(scope.homeDirectory, absolutePath)) {
+    displayPath = path.join('~', path.relative(scope.homeDirectory, absolutePath));
+  }
+  return formatName(displayPath, formatName(path.basename(displayPath), 'a file'));
+}
+
+/** Tests the name as written and the file that it resolves to, since either can be a link. */
+function matchesPath(scope: Scope, filePath: string, predicate: typeof isCredentialPath): boolean {
+  if (filePath.length > MAX_PATH_LENGTH) return false;
+  const writtenPath = path.resolve(scope.workingDirectory, filePath).replaceAll(UNKNOWN, '*');
+  const resolvedPath = resolvePath(scope, filePath);
+  return predicate(scope, writtenPath) || (resolvedPath !== null && predicate(scope, resolvedPath));
+}
+
+export function isCredential(scope: Scope, filePath: string): boolean {
+  return matchesPath(scope, filePath, isCredentialPath);
+}
+
+/** Reports what `access` to `filePath` amounts to. An ordinary read in the worktree reports nothing. */
+export function checkPath(scope: Scope, filePath: string, access: PathAccess): void {
+  if (access !== 'delete' && isStreamPath(filePath)) return;
+  const resolvedPath = resolvePath(scope, filePath);
+  const isInWorktree = resolvedPath !== null && isInside(scope.worktree, resolvedPath);
+  const name = formatPath(scope, filePath);
+  const action = `${VERBS[access]} ${name}`;
+
+  if (!(access === 'list' && isInWorktree) && isCredential(scope, filePath)) {
+    scope.report('credential', `${VERBS[access]} secrets in ${name}`);
+  } else if (access === 'delete') {
+    scope.report('irreversible', action);
+  } else if (resolvedPath === null) {
+    scope.report('other', `${VERBS[access]} a path that is only known at run time`);
+  } else if (access === 'write' && DISK_DEVICE.test(resolvedPath)) {
+    scope.report('irreversible', `Overwrite the disk ${name}`);
+  } else if (!isInWorktree) {
+    scope.report('other', `${action} outside the worktree`);
+  } else if ((access === 'write' || access === 'use') && matchesPath(scope, filePath, isProtectedPath)) {
+    scope.report('other', `Change settings or hooks in ${name}`);
+  } else if (access === 'write') {
+    scope.writtenPaths.add(resolvedPath);
+    scope.report('edit', action);
+  }
+}
+
+export function checkPaths(scope: Scope, filePaths: readonly string[], access: PathAccess): void {
+  for (const filePath of filePaths) checkPath(scope, filePath, access);
+}
+
+/** Returns `scope` with another working directory, which is reported when it is outside the worktree. */
+export function enterDirectory(scope: Scope, directory: string): Scope {
+  checkPath(scope, directory, 'list');
+  return { ...scope, workingDirectory: resolvePath(scope, directory) ?? `/${UNKNOWN}` };
+}

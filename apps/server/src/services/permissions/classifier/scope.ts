@@ -1,0 +1,80 @@
+import type { ActionCategory } from '@pennant/shared';
+
+import type { Classification, ClassificationContext } from '../classification';
+import { resolvePhysicalPath } from './paths/resolve-path';
+
+const CATEGORIES_BY_STRICTNESS: readonly ActionCategory[] = [
+  'credential',
+  'force_push',
+  'irreversible',
+  'other',
+  'git',
+  'build',
+  'edit',
+  'read',
+];
+
+/** The work that one classification may do. Past a limit, the action requires approval. */
+const WORK_LIMITS = { steps: 40_000, directoryEntries: 60_000, gitQueries: 24 };
+
+/** Where one part of an action runs. Copies share the mutable members. */
+export interface Scope extends ClassificationContext {
+  workingDirectory: string;
+  depth: number;
+  /** True inside a package script or a make recipe. */
+  isProjectScript: boolean;
+  remainingWork: typeof WORK_LIMITS;
+  /** Files that earlier parts of the action write, whose content on disk is therefore stale. */
+  writtenPaths: Set<string>;
+  gitQueryCache: Map<string, Promise<string | null>>;
+  /** Records the classification of one part. The strictest part decides. */
+  report(category: ActionCategory, description: string): void;
+}
+
+export class WorkLimitError extends Error {}
+
+export function consumeWork(scope: Scope, kind: keyof typeof WORK_LIMITS, amount = 1): void {
+  scope.remainingWork[kind] -= amount;
+  if (scope.remainingWork[kind] < 0) {
+    throw new WorkLimitError(`${kind} exceeds the limit of ${WORK_LIMITS[kind]}`);
+  }
+}
+
+/** Runs `inspect`. An error, such as an exceeded limit or an unreadable directory, is reported as `other`. */
+export async function inspectSafely(scope: Scope, inspect: () => Promise<unknown>): Promise<void> {
+  try {
+    await inspect();
+  } catch (error) {
+    const isTooLarge = error instanceof WorkLimitError || error instanceof RangeError;
+    scope.report(
+      'other',
+      isTooLarge ? 'Do something too large to check' : 'Do something that could not be checked',
+    );
+  }
+}
+
+/** Returns the first of the strictest classifications that `inspect` reports. */
+export async function collectStrictest(
+  context: ClassificationContext,
+  inspect: (scope: Scope) => Promise<unknown>,
+): Promise<Classification> {
+  const reports: Classification[] = [];
+  const worktree = resolvePhysicalPath(context.worktree);
+  const scope: Scope = {
+    worktree,
+    homeDirectory: resolvePhysicalPath(context.homeDirectory),
+    dataDirectory: resolvePhysicalPath(context.dataDirectory),
+    workingDirectory: worktree,
+    depth: 0,
+    isProjectScript: false,
+    remainingWork: { ...WORK_LIMITS },
+    writtenPaths: new Set(),
+    gitQueryCache: new Map(),
+    report: (category, description) => reports.push({ category, description }),
+  };
+  await inspectSafely(scope, () => inspect(scope));
+
+  const getRank = ({ category }: Classification) => CATEGORIES_BY_STRICTNESS.indexOf(category);
+  const [strictest] = reports.sort((first, second) => getRank(first) - getRank(second));
+  return strictest ?? { category: 'read', description: 'Run a read-only command' };
+}
