@@ -1,0 +1,10 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** Running agents, shell commands and their descendants, so that the next start can end orphans. */
+export const childProcesses = sqliteTable('child_processes', {
+  pid: integer('pid').primaryKey(),
+  /** The processes of one owner are terminated together. */
+  ownerId: text('owner_id').notNull(),
+  /** Distinguishes the process from a later one with the same pid. Null until the first scan. */
+  startTime: text('start_time'),
+});
