@@ -1,0 +1,107 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { homedir, totalmem } from 'node:os';
+import { isAbsolute, join, relative, resolve, sep } from 'node:path';
+import { parseEnv } from 'node:util';
+
+import { DEFAULT_PORT } from '@pennant/shared';
+import * as z from 'zod';
+
+import { OperatorError } from './errors';
+import { parseInput } from './validation';
+
+type Environment = Record<string, string | undefined>;
+
+export type Config = ReturnType<typeof loadConfig>;
+
+const VARIABLE_PREFIX = 'PENNANT_';
+
+/** An agent process takes about 180 MiB. The rest is for the builds and tests that it runs. */
+const MEMORY_BYTES_PER_AGENT = 768 * 1024 * 1024;
+
+function getDefaultAgentLimit(): number {
+  const memoryBytes = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  return Math.max(1, Math.floor(memoryBytes / MEMORY_BYTES_PER_AGENT));
+}
+
+const variablesSchema = z.object({
+  PENNANT_PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
+  PENNANT_HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a hostname').optional(),
+  PENNANT_WORKTREE_DIRECTORY: z.string().default('~/pennant-worktrees'),
+  PENNANT_REPO_ROOTS: z.string().default('~'),
+  PENNANT_MAX_CONCURRENT_AGENTS: z.coerce.number().int().min(1).default(getDefaultAgentLimit),
+  PENNANT_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+function resolvePath(path: string, homeDirectory: string): string {
+  // Neither a .env file nor a service manager expands these, as a shell would.
+  return resolve(path.trim().replace(/^(~|\$HOME|\$\{HOME\})(?=\/|$)/, () => homeDirectory));
+}
+
+function readEnvironmentFile(path: string): Environment {
+  if (!existsSync(path)) {
+    return {};
+  }
+  // TextDecoder removes a byte order mark. parseEnv would join a line without `=` to the next name.
+  const lines = new TextDecoder().decode(readFileSync(path)).split(/\r\n?|\n/);
+  const variables: Environment = parseEnv(lines.map((line) => line.trim()).join('\n'));
+  const invalidName = Object.keys(variables).find((name) => !/^\w+$/.test(name));
+  if (invalidName !== undefined) {
+    throw new OperatorError(`Every line of ${path} must be NAME=value, a # comment or empty.`);
+  }
+  return variables;
+}
+
+function splitVariables(environment: Environment) {
+  const serverVariables: Record<string, string> = {};
+  const agentEnvironment: Record<string, string> = {};
+  for (const [name, value] of Object.entries(environment)) {
+    if (!name.startsWith(VARIABLE_PREFIX) && value !== undefined) {
+      agentEnvironment[name] = value;
+    } else if (value?.trim()) {
+      serverVariables[name] = value.trim();
+    }
+  }
+  return { serverVariables, agentEnvironment };
+}
+
+function isInsideDirectory(path: string, directory: string): boolean {
+  const relativePath = relative(directory, path);
+  return relativePath.split(sep)[0] !== '..' && !isAbsolute(relativePath);
+}
+
+/** Reads `environment` and the `.env` file in the data directory. `environment` takes precedence. */
+export function loadConfig(environment: Environment) {
+  const homeDirectory = environment.HOME || homedir();
+  const dataDirectory = resolvePath(
+    environment.PENNANT_DATA_DIRECTORY?.trim() || '~/.pennant',
+    homeDirectory,
+  );
+  const { serverVariables, agentEnvironment } = splitVariables({
+    ...readEnvironmentFile(join(dataDirectory, '.env')),
+    ...environment,
+  });
+  const variables = parseInput(variablesSchema, serverVariables, 'environment');
+
+  const worktreeDirectory = resolvePath(variables.PENNANT_WORKTREE_DIRECTORY, homeDirectory);
+  if (isInsideDirectory(worktreeDirectory, dataDirectory)) {
+    throw new OperatorError(
+      `PENNANT_WORKTREE_DIRECTORY must be outside the data directory ${dataDirectory}, received ${worktreeDirectory}`,
+    );
+  }
+
+  return {
+    port: variables.PENNANT_PORT,
+    /** Undefined listens on all interfaces. */
+    host: variables.PENNANT_HOST,
+    homeDirectory,
+    dataDirectory,
+    worktreeDirectory,
+    repoRoots: variables.PENNANT_REPO_ROOTS.split(':')
+      .filter((root) => root.trim())
+      .map((root) => resolvePath(root, homeDirectory)),
+    maxConcurrentAgents: variables.PENNANT_MAX_CONCURRENT_AGENTS,
+    logLevel: variables.PENNANT_LOG_LEVEL,
+    /** The complete environment of every child process: agents, shells, terminals and git. */
+    agentEnvironment,
+  };
+}

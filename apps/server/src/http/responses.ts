@@ -1,0 +1,22 @@
+import type { ApiError } from '@pennant/shared';
+import { FastResponse } from 'srvx/node';
+
+import { FAILED_ATTEMPT_WINDOW_SECONDS } from '../services/auth/auth-service';
+
+// no-store keeps transcripts out of proxy caches and the phone's HTTP cache. Clients hold the ETag themselves.
+const COMMON_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+/** An empty `json` is a response without a body. */
+export function createResponse(status: number, json: string, headers: Record<string, string> = {}): Response {
+  const contentType = json ? { 'content-type': 'application/json; charset=utf-8' } : undefined;
+  return new FastResponse(json || null, {
+    status,
+    headers: { ...COMMON_HEADERS, ...contentType, ...headers },
+  });
+}
+
+export function createErrorResponse(error: ApiError): Response {
+  const headers =
+    error.code === 'rate_limited' ? { 'retry-after': `${FAILED_ATTEMPT_WINDOW_SECONDS}` } : undefined;
+  return createResponse(error.status, JSON.stringify(error.toBody()), headers);
+}

@@ -1,0 +1,63 @@
+import type { ENDPOINTS, EndpointName, EndpointRequest, EndpointResponse } from '@pennant/shared';
+import type * as z from 'zod';
+
+type ParsedField<Name extends EndpointName, Field extends string> =
+  (typeof ENDPOINTS)[Name] extends Record<Field, infer Schema> ? z.output<Schema> : undefined;
+
+interface RequestMetadata {
+  /** The authenticated device. Empty on a public route. */
+  deviceId: string;
+  remoteAddress: string;
+  /** A UUID. On an idempotent route, it is equal for every repeat of one `Idempotency-Key`. */
+  requestId: string;
+}
+
+export interface RouteRequest extends RequestMetadata {
+  params: unknown;
+  query: unknown;
+  body: unknown;
+}
+
+interface TypedRouteRequest<Name extends EndpointName> extends RequestMetadata {
+  params: EndpointRequest<Name> extends { params: infer Params } ? Params : unknown;
+  query: ParsedField<Name, 'query'>;
+  body: ParsedField<Name, 'body'>;
+}
+
+/** A response that the service has already serialized. */
+export class SerializedJson {
+  constructor(readonly text: string) {}
+}
+
+interface RouteOptions {
+  /** Defaults to 200. */
+  status?: 201 | 202 | 204;
+  /** Needs no token. */
+  isPublic?: boolean;
+  /** Honors the `Idempotency-Key` header. */
+  isIdempotent?: boolean;
+  /** Defaults to `MAX_JSON_BODY_BYTES`. */
+  maxBodyBytes?: number;
+  /**
+   * Returns a value that changes whenever the response does. It becomes the ETag, and the handler is
+   * skipped for a client that has it. Without this option, the ETag is a hash of the response.
+   */
+  getVersion?: () => number | string;
+}
+
+export interface Route extends RouteOptions {
+  name: EndpointName;
+  handle(request: RouteRequest): unknown;
+}
+
+type HandlerResult<Name extends EndpointName> = EndpointResponse<Name> | SerializedJson;
+
+/** Binds a handler to an entry of `ENDPOINTS`, which supplies the method, the path and the schemas. */
+export function defineRoute<Name extends EndpointName>(
+  name: Name,
+  handle: (request: TypedRouteRequest<Name>) => HandlerResult<Name> | Promise<HandlerResult<Name>>,
+  options: RouteOptions = {},
+): Route {
+  // The router validates the request with the schemas of `name` before it calls `handle`.
+  return { name, handle: handle as Route['handle'], ...options };
+}
