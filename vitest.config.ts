@@ -22,6 +22,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
+          globalSetup: 'e2e/support/global-setup.ts',
           exclude: [...configDefaults.exclude, INTEROP_TESTS],
         },
       },

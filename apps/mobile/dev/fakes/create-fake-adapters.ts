@@ -2,6 +2,7 @@ import packageJson from '../../package.json';
 import type { Clipboard, HapticFeedback } from '../../src/platform/device';
 import { classifyNetworkFailure } from '../../src/platform/native/classify-network-failure';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
+import { createFakeDeepLinks } from './fake-deep-links';
 import { createFakeSecureStorage, createInMemoryKeyValueStorage } from './fake-storage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 
@@ -22,6 +23,7 @@ export function createFakeAdapters() {
     secureStorage: createFakeSecureStorage(createInMemoryKeyValueStorage()),
     keyValueStorage: createInMemoryKeyValueStorage(),
     clipboard: createInMemoryClipboard(),
+    deepLinks: createFakeDeepLinks(),
     deviceInfo: {
       getDeviceId: () => 'test-device',
       getDeviceName: () => 'Test phone',

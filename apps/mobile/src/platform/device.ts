@@ -23,3 +23,11 @@ export interface AppLock {
   /** Resolves to false when the user cancels or fails the prompt. */
   authenticateUser(promptTitle: string): Promise<boolean>;
 }
+
+/** The `pennant://` links that the system delivers to the app. */
+export interface DeepLinks {
+  /** The link that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
+}

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { AppLock, Clipboard, DeviceInfo, Haptics } from './device';
+import type { AppLock, Clipboard, DeepLinks, DeviceInfo, Haptics } from './device';
 import type { NetworkFailureClassifier } from './network-failure';
 import type { DateTimePicker, ImagePicker } from './pickers';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -10,6 +10,7 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   clipboard: Clipboard;
+  deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
   haptics: Haptics;
   appLock: AppLock;

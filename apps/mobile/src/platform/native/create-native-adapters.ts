@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../platform-adapters';
 import { classifyNetworkFailure } from './classify-network-failure';
 import { keychainAppLock } from './keychain-app-lock';
 import { keychainSecureStorage } from './keychain-secure-storage';
+import { linkingDeepLinks } from './linking-deep-links';
 import { createMmkvKeyValueStorage } from './mmkv-key-value-storage';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { photoLibraryImagePicker } from './photo-library-image-picker';
@@ -15,6 +16,7 @@ export function createNativeAdapters(): PlatformAdapters {
     secureStorage: keychainSecureStorage,
     keyValueStorage: createMmkvKeyValueStorage(),
     clipboard: { getText: () => Clipboard.getString(), setText: (text) => Clipboard.setString(text) },
+    deepLinks: linkingDeepLinks,
     deviceInfo: { getDeviceId: getUniqueIdSync, getDeviceName: getDeviceNameSync, getAppVersion: getVersion },
     haptics: pulsarHaptics,
     appLock: keychainAppLock,

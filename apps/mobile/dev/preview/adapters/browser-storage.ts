@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from '../../../src/platform/storage';
+
+/** Backed by localStorage, so that a reload behaves as a cold start. */
+export function createBrowserStorage(namespace: string): KeyValueStorage {
+  const prefix = `${namespace}:`;
+  return {
+    getItem: (key) => localStorage.getItem(prefix + key),
+    setItem: (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: (key) => localStorage.removeItem(prefix + key),
+    getAllKeys: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  };
+}

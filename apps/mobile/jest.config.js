@@ -1,0 +1,34 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+/** Packages that publish ES modules, JSX or Flow under the `react-native` export condition. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@lodev09',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'react-error-boundary',
+  'd3-[^/]+',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...reactNativePreset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mock-native-libraries.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/configure-testing-library.js'],
+  };
+}
+
+module.exports = {
+  // The first test of a file transforms React Native's lazily loaded modules when the cache is cold.
+  testTimeout: 90_000,
+  projects: [createProject('ios'), createProject('android')],
+};
