@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '../../theme/metrics';
+import { FooterBar } from './FooterBar';
+import { ScreenFrame } from './ScreenFrame';
+
+/** Room below the caret for the field's frame and its error. */
+const CARET_CLEARANCE = 48;
+
+interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** For forms and settings: one scrolling column that keeps the caret and the footer above the keyboard. */
+export function ScrollScreen({ header, footer, refreshControl, children }: ScrollScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerOverlap = footer ? Math.max(0, footerHeight - insets.bottom) : 0;
+
+  return (
+    <ScreenFrame>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerOverlap + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={refreshControl}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <FooterBar>{footer}</FooterBar>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+    gap: 20,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+});

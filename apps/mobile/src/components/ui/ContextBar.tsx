@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Text } from './Text';
+
+const TRACK_WIDTH = 44;
+const NEARLY_FULL_PERCENT = 80;
+
+export function ContextBar({ percent }: { percent: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const roundedPercent = Math.round(Math.min(100, Math.max(0, percent)));
+  const fillStyle = useAnimatedStyle(() => ({ width: withTiming((TRACK_WIDTH * roundedPercent) / 100) }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('contextUsed')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={roundedPercent}
+      style={styles.container}
+    >
+      <View style={styles.track}>
+        <Animated.View
+          style={[styles.fill, roundedPercent >= NEARLY_FULL_PERCENT && styles.nearlyFull, fillStyle]}
+        />
+      </View>
+      <Text variant="secondary" color="textTertiary" style={styles.percent}>{`${roundedPercent}%`}</Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  track: { width: TRACK_WIDTH, height: 5, backgroundColor: colors.surfaceMuted },
+  fill: { height: '100%', backgroundColor: colors.textSecondary },
+  nearlyFull: { backgroundColor: colors.danger },
+  percent: { minWidth: 32, textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));
