@@ -30,6 +30,7 @@ export function createFakeAdapters() {
       getAppVersion: () => packageJson.version,
     },
     haptics: { playedFeedback, playFeedback: (feedback) => void playedFeedback.push(feedback) },
+    appearance: { setColorScheme: () => undefined },
     appLock: { isAvailable: async () => true, authenticateUser: async () => true },
     imagePicker: { pickImages: async () => [] },
     DateTimePicker: FakeDateTimePicker,

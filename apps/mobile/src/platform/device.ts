@@ -31,3 +31,8 @@ export interface DeepLinks {
   /** Returns a function that unsubscribes. */
   subscribe(listener: (url: string) => void): () => void;
 }
+
+export interface Appearance {
+  /** Applies to the system's own views in the app, such as the keyboard, sheets and pickers. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { AppLock, Clipboard, DeepLinks, DeviceInfo, Haptics } from './device';
+import type { Appearance, AppLock, Clipboard, DeepLinks, DeviceInfo, Haptics } from './device';
 import type { NetworkFailureClassifier } from './network-failure';
 import type { DateTimePicker, ImagePicker } from './pickers';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -13,6 +13,7 @@ export interface PlatformAdapters {
   deepLinks: DeepLinks;
   deviceInfo: DeviceInfo;
   haptics: Haptics;
+  appearance: Appearance;
   appLock: AppLock;
   imagePicker: ImagePicker;
   DateTimePicker: DateTimePicker;

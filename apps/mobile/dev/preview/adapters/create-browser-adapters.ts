@@ -18,6 +18,11 @@ export function createBrowserAdapters() {
     },
     deepLinks: createFakeDeepLinks(new URLSearchParams(location.search).get('deepLink')),
     deviceInfo: { ...fakeAdapters.deviceInfo, getDeviceName: () => 'Browser preview' },
+    appearance: {
+      setColorScheme(colorScheme) {
+        document.documentElement.style.colorScheme = colorScheme === 'system' ? '' : colorScheme;
+      },
+    },
     appLock: { isAvailable: async () => true, authenticateUser: async (promptTitle) => confirm(promptTitle) },
     imagePicker: browserImagePicker,
     DateTimePicker: BrowserDateTimePicker,

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import { getDeviceNameSync, getUniqueIdSync, getVersion } from 'react-native-device-info';
 
 import type { PlatformAdapters } from '../platform-adapters';
@@ -19,6 +20,10 @@ export function createNativeAdapters(): PlatformAdapters {
     deepLinks: linkingDeepLinks,
     deviceInfo: { getDeviceId: getUniqueIdSync, getDeviceName: getDeviceNameSync, getAppVersion: getVersion },
     haptics: pulsarHaptics,
+    appearance: {
+      setColorScheme: (colorScheme) =>
+        Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
+    },
     appLock: keychainAppLock,
     imagePicker: photoLibraryImagePicker,
     DateTimePicker: NativeDateTimePicker,

@@ -1,0 +1,4 @@
+module.exports = {
+  commands: require('@callstack/repack/commands'),
+  project: { ios: { automaticPodsInstallation: true } },
+};
