@@ -57,6 +57,33 @@ CREATE TABLE `model_lists` (
 	`listed_at_ms` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `note_links` (
+	`source_note_id` text NOT NULL,
+	`target_title_key` text NOT NULL,
+	PRIMARY KEY(`source_note_id`, `target_title_key`),
+	FOREIGN KEY (`source_note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `note_links_target_title_key` ON `note_links` (`target_title_key`);--> statement-breakpoint
+CREATE TABLE `notes` (
+	`search_row_id` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`project` text NOT NULL,
+	`title` text NOT NULL,
+	`title_key` text NOT NULL,
+	`body` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notes_id_unique` ON `notes` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `notes_title_key_project` ON `notes` (`title_key`,`project`);--> statement-breakpoint
+CREATE INDEX `notes_updated_at` ON `notes` (`updated_at`);--> statement-breakpoint
+CREATE TABLE `repo_settings` (
+	`repo` text PRIMARY KEY NOT NULL,
+	`copy_paths` text NOT NULL,
+	`setup_command` text
+);
+--> statement-breakpoint
 CREATE TABLE `permission_requests` (
 	`id` text PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,
@@ -92,6 +119,52 @@ CREATE TABLE `questions` (
 );
 --> statement-breakpoint
 CREATE INDEX `questions_session_id_status` ON `questions` (`session_id`,`status`);--> statement-breakpoint
+CREATE TABLE `changed_files` (
+	`session_id` text NOT NULL,
+	`path` text NOT NULL,
+	`previous_path` text,
+	`change_type` text NOT NULL,
+	`added` integer NOT NULL,
+	`removed` integer NOT NULL,
+	`is_binary` integer NOT NULL,
+	`is_truncated` integer NOT NULL,
+	`hunks` text NOT NULL,
+	PRIMARY KEY(`session_id`, `path`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `findings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`severity` text NOT NULL,
+	`text` text NOT NULL,
+	`file` text,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `findings_session_id` ON `findings` (`session_id`);--> statement-breakpoint
+CREATE TABLE `results` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`baseline_tree` text NOT NULL,
+	`latest_tree` text NOT NULL,
+	`is_turn_open` integer NOT NULL,
+	`last_modified_at` text,
+	`pull_request_url` text,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`launch_options` text NOT NULL,
+	`anchor_at` text NOT NULL,
+	`run_at` text NOT NULL,
+	`recurrence` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`status` text NOT NULL,
+	`last_run` text
+);
+--> statement-breakpoint
+CREATE INDEX `schedules_status_run_at` ON `schedules` (`status`,`run_at`);--> statement-breakpoint
 CREATE TABLE `queued_messages` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
