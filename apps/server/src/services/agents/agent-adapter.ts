@@ -49,6 +49,7 @@ export interface AgentAdapter {
   readonly agentType: AgentType;
   /** Resolves with an empty list when the agent is not installed. */
   listModels(environment: Record<string, string>): Promise<AgentModel[]>;
+  /** Rejects when the agent is not installed. Any later failure arrives as `process_exited`. */
   startRun(options: AgentRunOptions, sink: AgentSink): Promise<AgentRun>;
   /** The program and arguments that resume the conversation in a terminal. */
   getResumeArguments(conversationId: string): string[];

@@ -26,7 +26,14 @@ export type AgentEvent =
   | { type: 'usage_reported'; usageId: string; usage: ModelUsage }
   | { type: 'rate_limit_changed'; rateLimit: RateLimit }
   | { type: 'commands_listed'; commands: SlashCommand[] }
+  /** The agent started a turn without a message, for example because a background command ended. */
+  | { type: 'turn_started' }
   /** The agent has no work left, background subagents included. */
   | { type: 'turn_ended'; outcome: TurnOutcome }
   /** Always the last event of a run. `errorMessage` is null after `close`. */
   | { type: 'process_exited'; errorMessage: string | null };
+
+export function createContextEvent(tokenCount: number, contextWindowSize: number): AgentEvent {
+  const contextUsedPct = Math.min(100, Math.round((100 * tokenCount) / contextWindowSize));
+  return { type: 'context_changed', contextUsedPct };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ModelUsage as ClaudeModelTotals } from '@anthropic-ai/claude-agent-sdk/core';
+import type { TokenCounts } from '@pennant/shared';
+
+import type { AgentEvent, ModelUsage } from '../agent-event';
+
+const TOKEN_FIELDS = ['inputTokens', 'outputTokens', 'cacheReadTokens', 'cacheWriteTokens'] as const;
+
+/** The `usage` of a Messages API response. */
+export interface MessageUsage {
+  input_tokens?: number | null;
+  output_tokens?: number | null;
+  cache_read_input_tokens?: number | null;
+  cache_creation_input_tokens?: number | null;
+}
+
+export function toModelUsage(model: string, usage: MessageUsage): ModelUsage {
+  return {
+    model,
+    inputTokens: usage.input_tokens ?? 0,
+    outputTokens: usage.output_tokens ?? 0,
+    cacheReadTokens: usage.cache_read_input_tokens ?? 0,
+    cacheWriteTokens: usage.cache_creation_input_tokens ?? 0,
+  };
+}
+
+/**
+ * Reports usage per request, and at the end of a turn whatever Claude Code's cumulative totals hold beyond
+ * that: compaction and other requests that it does not stream.
+ */
+export class UsageLedger {
+  private readonly usageByMessageId = new Map<string, ModelUsage>();
+  /** The totals that a resumed conversation started with, and the remainders reported since. */
+  private accountedUsage: ModelUsage[] = [];
+
+  constructor(private readonly emit: (event: AgentEvent) => void) {}
+
+  /** Restarts the accounting at `totals`. */
+  setBaseline(totals: Record<string, ClaudeModelTotals>): void {
+    this.usageByMessageId.clear();
+    this.accountedUsage = convertTotals(totals);
+  }
+
+  /** A request is reported several times, and its counts only grow. Returns the counts so far. */
+  recordRequest(messageId: string, reportedUsage: ModelUsage): ModelUsage {
+    const previous = this.usageByMessageId.get(messageId);
+    const usage = { ...reportedUsage };
+    for (const field of TOKEN_FIELDS) usage[field] = Math.max(usage[field], previous?.[field] ?? 0);
+
+    if (TOKEN_FIELDS.some((field) => usage[field] !== (previous?.[field] ?? 0))) {
+      this.usageByMessageId.set(messageId, usage);
+      this.emit({ type: 'usage_reported', usageId: messageId, usage });
+    }
+    return usage;
+  }
+
+  reconcile(claudeTotals: Record<string, ClaudeModelTotals>): void {
+    const totals = convertTotals(claudeTotals);
+    for (const model of new Set(totals.map((total) => total.model))) {
+      const accounted = [...this.accountedUsage, ...this.usageByMessageId.values()];
+      const remainder = toModelUsage(model, {});
+      for (const field of TOKEN_FIELDS) {
+        const modelDifference = sumField(totals, field, model) - sumField(accounted, field, model);
+        // A gateway can answer under another model name, so the overall difference is the upper bound.
+        const overallDifference = sumField(totals, field) - sumField(accounted, field);
+        remainder[field] = Math.max(0, Math.min(modelDifference, overallDifference));
+      }
+      if (TOKEN_FIELDS.every((field) => remainder[field] === 0)) continue;
+      this.accountedUsage.push(remainder);
+      this.emit({ type: 'usage_reported', usageId: randomUUID(), usage: remainder });
+    }
+  }
+}
+
+function convertTotals(totals: Record<string, ClaudeModelTotals>): ModelUsage[] {
+  return Object.entries(totals).map(([model, total]) => ({
+    model: model.replace(/\[1m\]$/, ''),
+    inputTokens: total.inputTokens,
+    outputTokens: total.outputTokens,
+    cacheReadTokens: total.cacheReadInputTokens,
+    cacheWriteTokens: total.cacheCreationInputTokens,
+  }));
+}
+
+function sumField(usages: ModelUsage[], field: keyof TokenCounts, model?: string): number {
+  return usages.reduce((sum, usage) => (!model || usage.model === model ? sum + usage[field] : sum), 0);
+}
