@@ -1,0 +1,179 @@
+import {
+  createEditStep,
+  createReadStep,
+  createShellStep,
+  createTaskStep,
+  createTestStep,
+  createTextStep,
+  type ScriptStep,
+} from '../sessions/script';
+import type { SampleSession } from '../sessions/start-sample-session';
+
+const DOC_SECTIONS = ['guides', 'reference', 'tutorials', 'recipes', 'changelog', 'blog'];
+
+const checkoutRounding: SampleSession = {
+  repoName: 'storefront',
+  model: 'sonnet',
+  prompt: 'Totals are off by a cent on multi-item carts. Find the cause, fix it and add tests.',
+  ageMinutes: 3,
+  fields: { title: 'Fix checkout rounding', contextUsedPct: 34 },
+  pastSteps: [
+    createReadStep(
+      'src/cart.ts',
+      'export function getTotal(cart: Cart) {\n  return sum(cart.lines.map(roundLine));\n}',
+    ),
+    createReadStep('src/tax.ts', 'export const getTax = (amount: number) => round(amount * taxRate);'),
+    createReadStep(
+      'src/money.ts',
+      'export const round = (amount: number) => Math.round(amount * 100) / 100;',
+    ),
+    createTestStep('npm test -- cart', 'FAIL  three items at 19.99\n  expected 64.77, received 64.78', 1),
+    createTextStep(
+      'Reproduced. Each line is rounded on its own in `roundLine`, so the errors add up. Decimal arithmetic with one rounding at the end fixes it.',
+    ),
+    createTaskStep('Switching to decimal arithmetic'),
+  ],
+  liveSteps: [
+    createShellStep('npm install decimal.js', {
+      category: 'other',
+      action: 'Install a package',
+      output: 'added 1 package in 2s',
+    }),
+    createEditStep('src/cart.ts', 41, [
+      ' export function getTotal(cart: Cart) {',
+      '-  return sum(cart.lines.map(roundLine));',
+      '+  const subtotal = Decimal.sum(...cart.lines.map(getAmount));',
+      '+  return subtotal.times(1 + taxRate).toDecimalPlaces(2);',
+      ' }',
+    ]),
+    createTaskStep('Running the tests'),
+    createTestStep('npm test', 'Test Files  31 passed (31)\n     Tests  212 passed (212)'),
+    createTextStep('The total is now rounded once, and all **212 tests** pass.'),
+  ],
+};
+
+const searchMigration: SampleSession = {
+  repoName: 'docs-site',
+  model: 'opus',
+  prompt: 'Move the site search from the JSON index to SQLite FTS5. Keep prefix matching.',
+  autonomous: true,
+  ageMinutes: 24,
+  fields: { title: 'Migrate search to FTS5', contextUsedPct: 68 },
+  pastSteps: [
+    createReadStep('src/search/index.ts', "const index = await fetch('/search.json');"),
+    createEditStep('src/search/schema.sql', 0, [
+      '+CREATE VIRTUAL TABLE pages USING fts5(',
+      '+  title, body, path UNINDEXED,',
+      "+  prefix = '2 3'",
+      '+);',
+    ]),
+    createTextStep(
+      'The table is in place. I will rebuild one section at a time and compare the results with the old index.',
+    ),
+  ],
+  liveSteps: [
+    ...DOC_SECTIONS.flatMap((section, index): ScriptStep[] => [
+      createTaskStep(`Rebuilding the index · step ${index + 1} of ${DOC_SECTIONS.length}`),
+      createTextStep(
+        `Next is **${section}**. I am indexing its pages, then replaying last month's most common queries against both indexes to see that the top results agree.`,
+      ),
+      createShellStep(`npm run build -- --section ${section}`, {
+        category: 'build',
+        action: 'Build the project',
+        output: `Indexed ${140 + index * 37} pages in ${section}\nTop results agree for 50 of 50 queries`,
+        durationMs: 25_000,
+      }),
+    ]),
+    createTestStep('npm test', 'Test Files  9 passed (9)\n     Tests  64 passed (64)'),
+    createTextStep('Search now runs on FTS5, and the index is a fifth of its old size.'),
+  ],
+};
+
+const refundFlow: SampleSession = {
+  repoName: 'storefront',
+  model: 'sonnet',
+  prompt: 'Add partial refunds to the order page, with tests. Record anything doubtful as a finding.',
+  autonomous: true,
+  ageMinutes: 190,
+  fields: {
+    title: 'Add partial refunds',
+    status: 'finished',
+    launchSource: 'schedule',
+    isUnread: true,
+    contextUsedPct: 39,
+    spendUsd: 0.85,
+  },
+  pastSteps: [
+    createReadStep(
+      'src/refund.ts',
+      'export function refundOrder(order: Order) {\n  return gateway.refund(order.id);\n}',
+    ),
+    createReadStep('src/order.ts', 'export interface Order {\n  id: string;\n  total: Money;\n}'),
+    createEditStep('src/refund.ts', 12, [
+      '-export function refundOrder(order: Order) {',
+      '-  return gateway.refund(order.id);',
+      '+export function refundOrder(order: Order, amount = order.total) {',
+      '+  const remaining = order.total.minus(order.refunded);',
+      '+  if (amount.greaterThan(remaining)) {',
+      "+    throw new RangeError('amount exceeds the remaining total');",
+      '+  }',
+      '+  return gateway.refund(order.id, amount);',
+      ' }',
+    ]),
+    createEditStep('src/order.ts', 3, [
+      ' export interface Order {',
+      '   id: string;',
+      '   total: Money;',
+      '+  refunded: Money;',
+      ' }',
+    ]),
+    createEditStep('test/refund.test.ts', 0, [
+      "+test('refunds part of an order', async () => {",
+      '+  await refundOrder(order, usd(5));',
+      '+  expect(gateway.refunds).toEqual([usd(5)]);',
+      '+});',
+      '+',
+      "+test('rejects more than the remaining total', () => {",
+      '+  expect(() => refundOrder(order, usd(500))).toThrow(RangeError);',
+      '+});',
+    ]),
+    createTestStep('npm test', 'Test Files  32 passed (32)\n     Tests  214 passed (214)'),
+    {
+      type: 'finding',
+      severity: 'warn',
+      text: 'Refunds still round each line on its own.',
+      file: 'src/refund.ts',
+    },
+    {
+      type: 'finding',
+      severity: 'info',
+      text: 'Yen has no minor unit, so its refunds are whole numbers.',
+      file: null,
+    },
+    createTextStep(
+      'Partial refunds work:\n\n- `refundOrder` takes an amount, and refuses more than what remains.\n- Orders keep a `refunded` total.\n- All **214 tests** pass.',
+    ),
+  ],
+};
+
+const terminalSession: SampleSession = {
+  repoName: 'storefront',
+  model: 'opus',
+  prompt: 'Why does the product page shift when the images load?',
+  ageMinutes: 52,
+  fields: {
+    title: 'Layout shift on product pages',
+    status: 'idle',
+    launchSource: 'external',
+    isInTerminal: true,
+    contextUsedPct: 14,
+  },
+  pastSteps: [
+    createReadStep('src/ProductGallery.tsx', '<img src={image.url} alt={image.alt} loading="lazy" />'),
+    createTextStep(
+      'The gallery images have no `width` or `height`, so the browser reserves no room for them. Shall I add both from the image metadata?',
+    ),
+  ],
+};
+
+export const STUDIO_SESSIONS = [terminalSession, refundFlow, searchMigration, checkoutRounding];
