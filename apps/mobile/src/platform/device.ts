@@ -18,9 +18,9 @@ export interface Haptics {
 
 /** Verifies the device owner with biometrics or the device passcode. */
 export interface AppLock {
-  /** False when the device has no passcode. */
+  /** False when the device has no passcode or cannot show the prompt. */
   isAvailable(): Promise<boolean>;
-  /** Resolves to false when the user cancels or fails the prompt. */
+  /** Resolves to false when the user cancels or fails the prompt, and to true when the lock is unavailable. */
   authenticateUser(promptTitle: string): Promise<boolean>;
 }
 

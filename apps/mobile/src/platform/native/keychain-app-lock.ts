@@ -11,6 +11,8 @@ import {
 import type { AppLock } from '../device';
 
 const SERVICE = 'app-lock';
+/** Earlier Android versions cannot offer biometrics and the passcode in one keystore prompt. */
+const MIN_ANDROID_API_LEVEL = 30;
 
 /**
  * The keychain has no prompt of its own, so this accesses an item that requires authentication. The item is
@@ -32,8 +34,17 @@ async function accessProtectedItem(promptTitle: string): Promise<boolean> {
   return (await getGenericPassword(options)) !== false;
 }
 
+async function isAvailable(): Promise<boolean> {
+  if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) return false;
+  return isPasscodeAuthAvailable();
+}
+
 export const keychainAppLock: AppLock = {
-  isAvailable: isPasscodeAuthAvailable,
-  // The keychain rejects on a cancelled, failed or locked-out prompt. Each leaves the app locked.
-  authenticateUser: (promptTitle) => accessProtectedItem(promptTitle).catch(() => false),
+  isAvailable,
+  async authenticateUser(promptTitle) {
+    // Removing the passcode requires the passcode, and must not lock the owner out of the app.
+    if (!(await isAvailable())) return true;
+    // The keychain rejects on a cancelled, failed or locked-out prompt. Each leaves the app locked.
+    return accessProtectedItem(promptTitle).catch(() => false);
+  },
 };

@@ -1,0 +1,81 @@
+// Starts the dev servers, the browser preview and the phone bundler on loopback, until interrupted.
+import { spawn } from 'node:child_process';
+import type { AddressInfo } from 'node:net';
+
+import { rspack } from '@rspack/core';
+import { RspackDevServer } from '@rspack/dev-server';
+
+import { createPreviewConfig } from '../apps/mobile/dev/preview/preview-config.mts';
+import type { PreviewServer } from '../apps/mobile/dev/preview/preview-controls';
+import { startDevServers } from '../apps/server/dev/start-dev-servers';
+import { MOBILE_DIRECTORY, REACT_NATIVE_CLI } from './mobile-project';
+
+const HOST = '127.0.0.1';
+const PHONE_BUNDLER_PORT = 8081;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevServer> {
+  const compiler = rspack({
+    ...createPreviewConfig('development'),
+    infrastructureLogging: { level: 'warn' },
+  });
+  const previewServer = new RspackDevServer(
+    {
+      host: HOST,
+      port: 'auto',
+      hot: false,
+      static: false,
+      setupMiddlewares: (middlewares) => [
+        ...middlewares,
+        {
+          path: '/dev-servers.json',
+          middleware: (_request, response) => void response.end(JSON.stringify(servers)),
+        },
+      ],
+    },
+    compiler,
+  );
+  await previewServer.start();
+  return previewServer;
+}
+
+function startPhoneBundler() {
+  const args = ['start', `--host=${HOST}`, `--port=${PHONE_BUNDLER_PORT}`, '--no-interactive'];
+  return spawn(process.execPath, [REACT_NATIVE_CLI, ...args], {
+    cwd: MOBILE_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+function printAddresses(previewServer: RspackDevServer, servers: PreviewServer[]): void {
+  const { port } = previewServer.server?.address() as AddressInfo;
+  const rows = [
+    ['Preview', `http://${HOST}:${port}`],
+    ['Phone bundler', `http://${HOST}:${PHONE_BUNDLER_PORT}`],
+    ...servers.map(({ name, baseUrl, token }) => [`Server ${name}`, `${baseUrl}  token ${token}`]),
+  ] as [label: string, value: string][];
+
+  console.log(`\n${rows.map(([label, value]) => `  ${label.padEnd(16)}${value}`).join('\n')}\n`);
+  console.log('Open the preview and press "Connect dev servers". Stop with Ctrl-C.\n');
+}
+
+// The listeners stay installed because npm forwards a second copy of the terminal's signal.
+const stopRequest = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+
+const devServers = await startDevServers({ serverCount: 2 });
+const phoneBundler = startPhoneBundler();
+try {
+  const servers = devServers.servers.map(({ name, baseUrl, machineId, token }) => ({
+    name,
+    baseUrl,
+    machineId,
+    token,
+  }));
+  const previewServer = await startPreviewServer(servers);
+  printAddresses(previewServer, servers);
+  await stopRequest;
+  await previewServer.stop();
+} finally {
+  phoneBundler.kill();
+  await devServers.close();
+}
