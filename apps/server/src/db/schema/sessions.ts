@@ -47,7 +47,7 @@ export const sessions = sqliteTable(
 );
 export type SessionRow = typeof sessions.$inferSelect;
 
-/** Messages that the agent has not received yet. A row is deleted once it has. */
+/** A delivered message keeps its row, so that a repeated request does not queue it again. */
 export const queuedMessages = sqliteTable(
   'queued_messages',
   {
@@ -60,7 +60,7 @@ export const queuedMessages = sqliteTable(
      * `queued` can be cancelled. `recorded` already has its transcript event. `deferred` was recorded
      * when its run stopped or failed, and is sent together with the next message.
      */
-    state: text('state', { enum: ['queued', 'recorded', 'deferred'] }).notNull(),
+    state: text('state', { enum: ['queued', 'recorded', 'deferred', 'delivered'] }).notNull(),
     text: text('text').notNull(),
     attachments: text('attachments', { mode: 'json' }).$type<Attachment[]>().notNull(),
     createdAt: text('created_at').notNull(),

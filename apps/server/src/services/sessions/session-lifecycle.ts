@@ -1,0 +1,81 @@
+import { hostname } from 'node:os';
+
+import type { SystemPayload } from '@pennant/shared';
+
+import type { TurnOutcome } from '../agents/agent-event';
+import type { PermissionBroker } from '../permissions/permission-broker';
+import type { QuestionBroker } from '../permissions/question-broker';
+import type { TranscriptStore } from '../transcripts/transcript-store';
+import type { ChangePublisher } from './change-publisher';
+import type { MessageQueue } from './message-queue';
+import type { SessionStore } from './session-store';
+
+interface SessionLifecycleDependencies {
+  publisher: ChangePublisher;
+  sessions: SessionStore;
+  transcripts: TranscriptStore;
+  messageQueue: MessageQueue;
+  permissions: PermissionBroker;
+  questions: QuestionBroker;
+}
+
+/** The stored side of each status change. It starts and stops no process. */
+export class SessionLifecycle {
+  constructor(private readonly dependencies: SessionLifecycleDependencies) {}
+
+  activateSession(sessionId: string, status: 'starting' | 'running'): void {
+    this.dependencies.sessions.updateSession(sessionId, {
+      status,
+      endedAt: null,
+      isWaitingForCapacity: false,
+    });
+  }
+
+  /** The session stays `running` when a message is waiting for the next turn. */
+  endTurn(sessionId: string, outcome: TurnOutcome): void {
+    const { publisher, sessions, transcripts, messageQueue } = this.dependencies;
+    if (outcome.status === 'failed') {
+      const { code, message } = outcome;
+      return this.endSession(sessionId, 'failed', { code, detail: hostname(), message });
+    }
+    publisher.runTransaction(() => {
+      this.expireRequests(sessionId);
+      if (outcome.status === 'interrupted') {
+        transcripts.appendSystemEvent(sessionId, { code: 'turn_interrupted' });
+      }
+      if (messageQueue.hasNextMessage(sessionId)) {
+        return;
+      }
+      const isCompleted = outcome.status === 'completed';
+      const isFinished = isCompleted && sessions.getRow(sessionId).autonomous;
+      sessions.updateSession(sessionId, {
+        status: isFinished ? 'finished' : 'idle',
+        endedAt: isFinished ? new Date().toISOString() : null,
+        currentTask: null,
+        isUnread: isCompleted,
+      });
+    });
+  }
+
+  /** Queued messages stay in the queue, and are delivered when a follow-up resumes the session. */
+  endSession(sessionId: string, status: 'stopped' | 'failed', reason: SystemPayload): void {
+    const { publisher, sessions, transcripts, messageQueue } = this.dependencies;
+    publisher.runTransaction(() => {
+      this.expireRequests(sessionId);
+      messageQueue.deferRecordedMessages(sessionId);
+      transcripts.appendSystemEvent(sessionId, reason);
+      sessions.updateSession(sessionId, {
+        status,
+        endedAt: new Date().toISOString(),
+        currentTask: null,
+        isWaitingForCapacity: false,
+        isUnread: status === 'failed' || reason.code === 'server_restarted',
+      });
+    });
+  }
+
+  expireRequests(sessionId: string): void {
+    this.dependencies.permissions.expireRequests(sessionId);
+    this.dependencies.questions.expireQuestions(sessionId);
+  }
+}

@@ -1,0 +1,103 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { constants } from 'node:os';
+
+import type { ShellPayload } from '@pennant/shared';
+
+import type { SessionRow } from '../../../db/schema/sessions';
+import type { ProcessRegistry } from '../../processes/process-registry';
+import type { ServiceContext } from '../../service-context';
+import type { TranscriptStore } from '../../transcripts/transcript-store';
+import { ShellOutputBuffer } from './shell-output-buffer';
+
+/** A background process can hold the pipes open, so their end is awaited only this long after the exit. */
+const OUTPUT_DRAIN_TIMEOUT_MS = 500;
+const SPAWN_FAILURE_EXIT_CODE = 127;
+const SIGNAL_EXIT_CODE_OFFSET = 128;
+
+interface ShellRunnerDependencies extends Pick<ServiceContext, 'config' | 'logger'> {
+  transcripts: TranscriptStore;
+  processes: ProcessRegistry;
+}
+
+function getProcessOwnerId(sessionId: string): string {
+  return `shell:${sessionId}`;
+}
+
+/** Copies the child's output to `output`, and resolves with its exit code as a shell would report it. */
+async function waitForExitCode(child: ChildProcess, output: ShellOutputBuffer): Promise<number> {
+  const streams = [child.stdout, child.stderr];
+  streams.forEach((stream) =>
+    stream?.setEncoding('utf8').on('data', (text: string) => output.appendText(text)),
+  );
+  let drainTimer: NodeJS.Timeout | undefined;
+  const exitCode = await new Promise<number>((resolve) => {
+    child.once('error', (error) => {
+      output.appendText(`${error.message}\n`);
+      resolve(SPAWN_FAILURE_EXIT_CODE);
+    });
+    child.once('exit', (code, signal) => {
+      const finish = () => resolve(code ?? SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal ?? 'SIGKILL']);
+      drainTimer = setTimeout(finish, OUTPUT_DRAIN_TIMEOUT_MS);
+      child.once('close', finish);
+    });
+  });
+  clearTimeout(drainTimer);
+  // The streams keep flowing, so that a background process does not block on a full pipe.
+  streams.forEach((stream) => stream?.removeAllListeners('data'));
+  return exitCode;
+}
+
+/** Runs the user's own commands and set-up commands in a session's worktree, with no approval. */
+export class ShellRunner {
+  private readonly runningCommands = new Map<Promise<number>, string>();
+
+  constructor(private readonly dependencies: ShellRunnerDependencies) {}
+
+  /** Resolves with the exit code. Throws at once, and runs nothing, if the command cannot be stored. */
+  runCommand(session: Pick<SessionRow, 'id' | 'worktree'>, command: string): Promise<number> {
+    const { config, logger, transcripts, processes } = this.dependencies;
+    const shellRunId = randomUUID();
+    transcripts.appendEvent(session.id, {
+      kind: 'shell',
+      text: command,
+      payload: { shellRunId, phase: 'command' },
+    });
+    const appendEvent = (text: string, payload: Omit<ShellPayload, 'shellRunId'>) => {
+      try {
+        transcripts.appendEvent(session.id, { kind: 'shell', text, payload: { shellRunId, ...payload } });
+      } catch (error) {
+        logger.error({ err: error, sessionId: session.id }, 'storing shell output failed');
+      }
+    };
+
+    const child = spawn(command, {
+      shell: config.agentEnvironment.SHELL || true,
+      cwd: session.worktree,
+      env: config.agentEnvironment,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      detached: true,
+    });
+    if (child.pid !== undefined) {
+      processes.trackProcess(getProcessOwnerId(session.id), child.pid);
+    }
+    const output = new ShellOutputBuffer((text) => appendEvent(text, { phase: 'output' }));
+    const completion = waitForExitCode(child, output).then((exitCode) => {
+      output.close();
+      appendEvent('', { phase: 'exit', exitCode });
+      this.runningCommands.delete(completion);
+      return exitCode;
+    });
+    this.runningCommands.set(completion, session.id);
+    return completion;
+  }
+
+  /** Ends the session's commands and their background processes, or every session's without `sessionId`. */
+  async terminateCommands(sessionId?: string): Promise<void> {
+    const completions = [...this.runningCommands]
+      .filter(([, commandSessionId]) => !sessionId || commandSessionId === sessionId)
+      .map(([completion]) => completion);
+    await this.dependencies.processes.terminateProcesses(sessionId && getProcessOwnerId(sessionId));
+    await Promise.all(completions);
+  }
+}
