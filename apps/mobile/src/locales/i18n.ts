@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import autonomy from './en/autonomy.json';
@@ -15,6 +15,7 @@ import session from './en/session.json';
 import sessionList from './en/sessionList.json';
 import settings from './en/settings.json';
 import terminal from './en/terminal.json';
+import transcript from './en/transcript.json';
 import usage from './en/usage.json';
 
 const ENGLISH_RESOURCES = {
@@ -32,6 +33,7 @@ const ENGLISH_RESOURCES = {
   sessionList,
   settings,
   terminal,
+  transcript,
   usage,
 };
 
@@ -42,7 +44,8 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+/** Import this instead of `i18next`, so that the instance is initialized in code that runs without the UI. */
+export const i18n = i18next;
 
 // Hermes has no Intl.PluralRules. Without it i18next selects `_one` for a count of 1 and `_other` for the
 // rest, which is right for English. A language with other plural forms needs a polyfill.

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '../../theme/metrics';
 import { FooterBar } from './FooterBar';
+import { ScrollToOffsetContext } from './RevealOnMount';
 import { ScreenFrame } from './ScreenFrame';
 
 /** Room below the caret for the field's frame and its error. */
@@ -19,6 +20,8 @@ interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
 /** For forms and settings: one scrolling column that keeps the caret and the footer above the keyboard. */
 export function ScrollScreen({ header, footer, refreshControl, children }: ScrollScreenProps) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const scrollToOffset = useCallback((y: number) => scrollViewRef.current?.scrollTo({ y }), []);
   const [footerHeight, setFooterHeight] = useState(0);
   const footerOverlap = footer ? Math.max(0, footerHeight - insets.bottom) : 0;
 
@@ -26,6 +29,7 @@ export function ScrollScreen({ header, footer, refreshControl, children }: Scrol
     <ScreenFrame>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerOverlap + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -33,7 +37,7 @@ export function ScrollScreen({ header, footer, refreshControl, children }: Scrol
         style={styles.scrollView}
         contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) }]}
       >
-        {children}
+        <ScrollToOffsetContext value={scrollToOffset}>{children}</ScrollToOffsetContext>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView

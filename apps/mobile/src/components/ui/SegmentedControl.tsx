@@ -2,13 +2,14 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string | number> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; disabled?: boolean }[];
+  options: readonly { value: Value; label: string; disabled?: boolean; isPending?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
@@ -38,11 +39,13 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-label={option.label}
+            aria-busy={option.isPending}
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => !isSelected && onChange(option.value)}
             style={[styles.segment, !isCompact && styles.equalWidth, isSelected && styles.selected]}
           >
+            {option.isPending && <Spinner size={14} />}
             <Text
               variant="secondaryStrong"
               color={isSelected ? 'background' : unselectedColor}
@@ -68,6 +71,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
@@ -75,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   equalWidth: { flex: 1, paddingHorizontal: SPACING.xs },
   selected: { backgroundColor: colors.text },
-  label: { textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServerStatus } from '../../hooks/use-server-status';
+import { formatServerAddress } from '../../services/server-address';
+import type { Server } from '../../stores/server-store';
+import { ListRow } from '../ui/ListRow';
+import { MachineIdenticon } from '../ui/MachineIdenticon';
+import { StatusChip } from '../ui/StatusChip';
+
+const CHIP_BY_STATUS = {
+  unknown: { tone: 'neutral', shape: 'ring' },
+  reachable: { tone: 'success', shape: 'square' },
+  unreachable: { tone: 'neutral', shape: 'dash' },
+  unauthorized: { tone: 'danger', shape: 'diamond' },
+} as const;
+
+export function ServerRow({ server, onPress }: { server: Server; onPress: () => void }) {
+  const { t } = useTranslation('settings');
+  const status = useServerStatus(server.id);
+  return (
+    <ListRow
+      hasChevron
+      title={server.name}
+      titleVariant="bodyStrong"
+      subtitle={formatServerAddress(server.baseUrl)}
+      leading={
+        <MachineIdenticon machineId={server.machineId} size={28} isOffline={status === 'unreachable'} />
+      }
+      value={<StatusChip label={t(`servers.status.${status}`)} {...CHIP_BY_STATUS[status]} />}
+      onPress={onPress}
+    />
+  );
+}
