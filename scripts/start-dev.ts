@@ -1,5 +1,6 @@
 // Starts the dev servers, the browser preview and the phone bundler on loopback, until interrupted.
 import { spawn } from 'node:child_process';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { rspack } from '@rspack/core';
@@ -12,6 +13,8 @@ import { MOBILE_DIRECTORY, REACT_NATIVE_CLI } from './mobile-project';
 
 const HOST = '127.0.0.1';
 const PHONE_BUNDLER_PORT = 8081;
+/** Slows the mock model to the pace of a real one, so that streaming is visible. */
+const MODEL_EVENT_DELAY_MS = 40;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevServer> {
@@ -29,7 +32,8 @@ async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevSe
         ...middlewares,
         {
           path: '/dev-servers.json',
-          middleware: (_request, response) => void response.end(JSON.stringify(servers)),
+          middleware: (_request: IncomingMessage, response: ServerResponse) =>
+            void response.end(JSON.stringify(servers)),
         },
       ],
     },
@@ -62,7 +66,7 @@ function printAddresses(previewServer: RspackDevServer, servers: PreviewServer[]
 // The listeners stay installed because npm forwards a second copy of the terminal's signal.
 const stopRequest = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
 
-const devServers = await startDevServers({ serverCount: 2 });
+const devServers = await startDevServers({ eventDelayMs: MODEL_EVENT_DELAY_MS });
 const phoneBundler = startPhoneBundler();
 try {
   const servers = devServers.servers.map(({ name, baseUrl, machineId, token }) => ({
