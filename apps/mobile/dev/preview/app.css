@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline text field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A desktop browser reports env(safe-area-inset-*) as 0. This gives the element that measures them a phone's values. */
 body > div[style*='safe-area-inset-top'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;
