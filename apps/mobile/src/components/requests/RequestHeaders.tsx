@@ -1,0 +1,148 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTimeAgo } from '../../locales/format';
+import type { ColorName } from '../../theme/colors';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import type { PendingRequest } from './pending-requests';
+
+export interface RequestPosition {
+  position: number;
+  count: number;
+  onNext: () => void;
+}
+
+interface LabelRowProps {
+  label: string;
+  color: ColorName;
+  icon?: LucideIcon;
+  trailingText: string;
+  position: RequestPosition;
+}
+
+/** With several requests pending, the label is also the control that moves to the next one. */
+function LabelRow({
+  label,
+  color,
+  icon,
+  trailingText,
+  position: { position, count, onNext },
+}: LabelRowProps) {
+  const { t } = useTranslation('requests');
+  const labelContent = (
+    <>
+      {icon && <Icon icon={icon} size={16} color={color} />}
+      <Text variant="label" color={color} style={styles.shrink}>
+        {count > 1 ? t('labelWithPosition', { label, position, count }) : label}
+      </Text>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {count > 1 ? (
+        <Touchable
+          aria-label={t('next', { position, count })}
+          onPress={onNext}
+          style={[styles.label, styles.nextButton]}
+        >
+          {labelContent}
+          <Icon icon={ChevronRight} size={16} color={color} />
+        </Touchable>
+      ) : (
+        <View style={styles.label}>{labelContent}</View>
+      )}
+      <Text variant="secondary" color="textTertiary" style={styles.shrink}>
+        {trailingText}
+      </Text>
+    </View>
+  );
+}
+
+interface FullHeaderProps extends LabelRowProps {
+  title: string;
+  expiresAt: string | null;
+}
+
+export function FullRequestHeader({ title, expiresAt, ...labelRowProps }: FullHeaderProps) {
+  const { t } = useTranslation('requests');
+  return (
+    <>
+      <LabelRow {...labelRowProps} />
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {expiresAt !== null && (
+        <Text variant="secondary" color="textTertiary">
+          {t('expiresAt', { time: moment(expiresAt).format('LT') })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface SummaryHeaderProps {
+  request: PendingRequest;
+  position: RequestPosition;
+  reason: string;
+  reasonColor: ColorName;
+  onOpen: () => void;
+}
+
+export function SummaryRequestHeader({ request, position, reason, reasonColor, onOpen }: SummaryHeaderProps) {
+  const { t } = useTranslation('requests');
+  const { title } = request.session;
+  return (
+    <>
+      <LabelRow
+        label={t('needsYou')}
+        color="text"
+        trailingText={`${request.machineName} · ${formatTimeAgo(request.createdAt)}`}
+        position={position}
+      />
+      <Touchable
+        aria-label={t('openSession', { title, reason })}
+        onPress={onOpen}
+        style={[styles.row, styles.openButton]}
+      >
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.shrink}>
+          {title}
+        </Text>
+        <Text variant="secondary" color={reasonColor}>
+          {reason}
+        </Text>
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  // The negative margins keep a full touch target without making the row taller than its text.
+  nextButton: {
+    minHeight: SIZES.touchTarget,
+    marginVertical: -13,
+    marginLeft: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  openButton: {
+    alignContent: 'center',
+    minHeight: SIZES.touchTarget,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
+  shrink: { flexShrink: 1 },
+});

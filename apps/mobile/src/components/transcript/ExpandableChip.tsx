@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useRowExpansion } from './transcript-context';
+
+const EXPAND_DURATION_MS = 180;
+const MAX_TARGET_LENGTH = 200;
+
+interface ExpandableChipProps {
+  rowKey: string;
+  icon: LucideIcon;
+  label: string;
+  target: string;
+  /** Keeps the end of `target`, where a path has its file name. */
+  isPath?: boolean;
+  trailing: ReactNode;
+  /** Mounted only while expanded. */
+  children: ReactNode;
+}
+
+export function ExpandableChip({
+  rowKey,
+  icon,
+  label,
+  target,
+  isPath,
+  trailing,
+  children,
+}: ExpandableChipProps) {
+  const styles = useStyles();
+  const [isExpanded, toggleExpansion] = useRowExpansion(rowKey);
+  const progress = useSharedValue(isExpanded ? 1 : 0);
+  useEffect(() => {
+    progress.set(withTiming(isExpanded ? 1 : 0, { duration: EXPAND_DURATION_MS }));
+  }, [isExpanded, progress]);
+  const chevronStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 180}deg` }] }));
+  // Animating the height would lay out the virtualized list on every frame.
+  const bodyStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * SPACING.sm }],
+  }));
+
+  return (
+    <View style={styles.chip}>
+      <Touchable aria-expanded={isExpanded} onPress={toggleExpansion} style={styles.header}>
+        <Icon icon={icon} size={16} color="textSecondary" />
+        <Text variant="secondaryStrong" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        <Text
+          variant="code"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode={isPath ? 'head' : 'tail'}
+          style={styles.target}
+        >
+          {target.slice(0, MAX_TARGET_LENGTH)}
+        </Text>
+        {trailing}
+        <Animated.View style={chevronStyle}>
+          <Icon icon={ChevronDown} size={16} color="textSecondary" />
+        </Animated.View>
+      </Touchable>
+      {isExpanded && <Animated.View style={[styles.body, bodyStyle]}>{children}</Animated.View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    overflow: 'hidden',
+    borderWidth: SIZES.hairline,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.md,
+  },
+  label: { maxWidth: '50%' },
+  target: { flex: 1 },
+  body: { borderTopWidth: SIZES.hairline, borderTopColor: colors.divider },
+}));
