@@ -1,6 +1,7 @@
 export * from './endpoints';
 export * from './limits';
 export * from './network/ip-range';
+export * from './notes/note-links';
 export * from './policy/calculate-grade';
 export * from './policy/evaluate-policy';
 export * from './pricing/calculate-cost';
