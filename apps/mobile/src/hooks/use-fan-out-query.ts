@@ -1,10 +1,11 @@
 import type { EndpointName, EndpointRequest, EndpointResponse } from '@pennant/shared';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
 import { getQueryKey } from '../services/query-keys';
 import type { Server } from '../stores/server-store';
 import { useAppServices } from './use-app-services';
+import { useReachabilities } from './use-reachability';
 import { getServerQueryOptions, type ServerQueryOptions } from './use-server-query';
 import { useServers } from './use-servers';
 
@@ -15,6 +16,10 @@ export interface ServerResult<Data> {
   isPending: boolean;
 }
 
+function selectQueryStates<Data>(queries: UseQueryResult<Data>[]) {
+  return queries.map(({ data, error, isPending }) => ({ data, error, isPending }));
+}
+
 /** Sends one request to every server. Each result arrives, or fails, independently of the others. */
 export function useFanOutQuery<Name extends EndpointName>(
   name: Name,
@@ -23,21 +28,22 @@ export function useFanOutQuery<Name extends EndpointName>(
 ): { results: ServerResult<EndpointResponse<Name>>[]; refetch: () => Promise<void> } {
   const services = useAppServices();
   const servers = useServers();
-
-  const combine = useCallback(
-    (queries: UseQueryResult<EndpointResponse<Name>>[]) =>
-      servers.map((server, index) => ({
-        server,
-        data: queries[index]?.data,
-        error: queries[index]?.error ?? null,
-        isPending: queries[index]?.isPending ?? true,
-      })),
-    [servers],
-  );
-  const results = useQueries({
+  const reachabilities = useReachabilities(servers);
+  const queries = useQueries({
     queries: servers.map(({ id }) => getServerQueryOptions(services, id, name, request, options)),
-    combine,
+    combine: selectQueryStates<EndpointResponse<Name>>,
   });
+
+  const results = useMemo(
+    () =>
+      servers.map((server, index) => {
+        const { data, error = null, isPending = true } = queries[index] ?? {};
+        // A server that the fleet poll cannot reach is reported now, not after this request's own timeout.
+        const pollError = isPending ? (reachabilities[index]?.error ?? null) : null;
+        return { server, data, error: error ?? pollError, isPending: isPending && pollError === null };
+      }),
+    [servers, queries, reachabilities],
+  );
 
   async function refetch(): Promise<void> {
     await Promise.all(

@@ -1,9 +1,9 @@
-import { useFleet } from './use-fleet';
+import { useMachineEntries } from './use-machine-entries';
 
-/** Counts only the requests that can be answered now, which leaves out unreachable servers. */
+/** Counts only the requests that can be answered now, which leaves out offline machines. */
 export function usePendingRequestCount(): number {
-  return useFleet()
-    .filter(({ reachability }) => reachability.status !== 'unreachable')
+  return useMachineEntries()
+    .filter(({ status }) => status === 'online')
     .flatMap(({ sessions }) => sessions)
     .reduce(
       (count, session) => count + session.pendingPermissions.length + session.pendingQuestions.length,

@@ -1,0 +1,29 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../services/error-message';
+import type { MachineEntry } from '../services/machine-entries';
+import { wakeMachine } from '../services/wake-machine';
+import { showToast } from '../stores/toast-store';
+import { useAppServices } from './use-app-services';
+import { useMachineEntries } from './use-machine-entries';
+
+/** `isWaking` is read from the mutation cache, so it is shared between screens and survives row recycling. */
+export function useWakeMachine(target: MachineEntry) {
+  const { t } = useTranslation('sessionList');
+  const services = useAppServices();
+  const entries = useMachineEntries();
+  const mutationKey = [target.serverId, 'wakeMachine', target.machineId];
+
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: (entry: MachineEntry) => wakeMachine(services, entry, entries),
+    onSuccess: (outcome, { name }) => {
+      if (outcome === 'server_removed') return;
+      showToast(t(`wake.${outcome}`, { name }), outcome === 'awake' ? 'success' : 'error');
+    },
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+
+  return { isWaking: useIsMutating({ mutationKey }) > 0, startWake: () => mutate(target) };
+}
