@@ -1,9 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { homedir, totalmem } from 'node:os';
+import { homedir, hostname, totalmem } from 'node:os';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { DEFAULT_PORT } from '@pennant/shared';
+import { DEFAULT_PORT, nameSchema } from '@pennant/shared';
 import * as z from 'zod';
 
 import { OperatorError } from './errors';
@@ -29,6 +29,8 @@ const variablesSchema = z.object({
   PENNANT_WORKTREE_DIRECTORY: z.string().default('~/pennant-worktrees'),
   PENNANT_REPO_ROOTS: z.string().default('~'),
   PENNANT_MAX_CONCURRENT_AGENTS: z.coerce.number().int().min(1).default(getDefaultAgentLimit),
+  PENNANT_MACHINE_NAME: nameSchema.default(() => hostname().replace(/\.local$/, '')),
+  PENNANT_PREVENT_SLEEP: z.stringbool().default(true),
   PENNANT_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -41,12 +43,18 @@ function readEnvironmentFile(path: string): Environment {
   if (!existsSync(path)) {
     return {};
   }
-  // TextDecoder removes a byte order mark. parseEnv would join a line without `=` to the next name.
-  const lines = new TextDecoder().decode(readFileSync(path)).split(/\r\n?|\n/);
-  const variables: Environment = parseEnv(lines.map((line) => line.trim()).join('\n'));
-  const invalidName = Object.keys(variables).find((name) => !/^\w+$/.test(name));
-  if (invalidName !== undefined) {
-    throw new OperatorError(`Every line of ${path} must be NAME=value, a # comment or empty.`);
+  const variables: Environment = {};
+  // Line by line, because parseEnv silently drops a malformed line or joins it to the next one.
+  for (const [index, rawLine] of readFileSync(path, 'utf8')
+    .split(/\r\n?|\n/)
+    .entries()) {
+    // trim() also removes a byte order mark.
+    const line = rawLine.trim();
+    if (/^(export )?\w+ *=/.test(line)) {
+      Object.assign(variables, parseEnv(`${line.replace(/ *= */, '=')}\n`));
+    } else if (line && !line.startsWith('#')) {
+      throw new OperatorError(`Line ${index + 1} of ${path} must be NAME=value, a # comment or empty.`);
+    }
   }
   return variables;
 }
@@ -93,6 +101,7 @@ export function loadConfig(environment: Environment) {
     port: variables.PENNANT_PORT,
     /** Undefined listens on all interfaces. */
     host: variables.PENNANT_HOST,
+    machineName: variables.PENNANT_MACHINE_NAME,
     homeDirectory,
     dataDirectory,
     worktreeDirectory,
@@ -100,6 +109,7 @@ export function loadConfig(environment: Environment) {
       .filter((root) => root.trim())
       .map((root) => resolvePath(root, homeDirectory)),
     maxConcurrentAgents: variables.PENNANT_MAX_CONCURRENT_AGENTS,
+    preventsSleep: variables.PENNANT_PREVENT_SLEEP,
     logLevel: variables.PENNANT_LOG_LEVEL,
     /** The complete environment of every child process: agents, shells, terminals and git. */
     agentEnvironment,

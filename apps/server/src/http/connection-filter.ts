@@ -4,7 +4,7 @@ import type { Socket } from 'node:net';
 import { getIpRange } from '@pennant/shared';
 import type { Logger } from 'pino';
 
-export function isPrivateAddress(address: string | undefined): boolean {
+function isPrivateAddress(address: string | undefined): boolean {
   // Node appends the interface to a link-local address, as in fe80::1%br-lan.
   const range = getIpRange(address?.split('%')[0] ?? '');
   return range !== null && range !== 'public';

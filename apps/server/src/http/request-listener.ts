@@ -6,7 +6,7 @@ import compression from 'compression';
 import { Elysia } from 'elysia';
 import type { Logger } from 'pino';
 import type { ServerRequest } from 'srvx';
-import { NodeRequest, sendNodeResponse } from 'srvx/node';
+import { serve } from 'srvx/node';
 
 import { toApiError } from './api-error';
 import { createErrorResponse } from './responses';
@@ -65,14 +65,9 @@ export function createRequestListener(
     brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   }) as unknown as Middleware;
 
-  async function respond(req: IncomingMessage, res: ServerResponse): Promise<void> {
-    try {
-      await sendNodeResponse(res, await router.fetch(new NodeRequest({ req, res })));
-    } catch (error) {
-      logger.error({ err: error }, 'Failed to send a response');
-      res.destroy();
-    }
-  }
+  // Only the handler is used: the app owns the node:http server, because Socket.IO attaches to it.
+  const { node } = serve({ fetch: router.fetch, manual: true, gracefulShutdown: false });
+  const handleRequest = node?.handler as RequestListener;
 
-  return (request, response) => compress(request, response, () => void respond(request, response));
+  return (request, response) => compress(request, response, () => handleRequest(request, response));
 }

@@ -30,7 +30,7 @@ export function registerSessionHandlers(
   services: Services,
 ): void {
   registerHandler('session:subscribe', subscriptionSchema, ({ sessionId }) => {
-    const { lastSeq } = services.sessions.getSession(sessionId);
+    const { lastSeq } = services.views.getSession(sessionId);
     void socket.join(getSessionRoom(sessionId));
     return { lastSeq };
   });

@@ -8,6 +8,7 @@ import { forwardSessionEvents, registerSessionHandlers } from './session-events'
 import { registerSocketAuth } from './socket-auth';
 import { createHandlerRegistrar } from './socket-handler';
 import type { SocketServer } from './socket-types';
+import { registerTerminalHandlers } from './terminal-events';
 
 export function createSocketServer(httpServer: HttpServer, services: Services): SocketServer {
   const socketServer: SocketServer = new Server(httpServer, {
@@ -19,6 +20,7 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
   socketServer.on('connection', (socket) => {
     const registerHandler = createHandlerRegistrar(socket, services.logger);
     registerSessionHandlers(socket, registerHandler, services);
+    registerTerminalHandlers(socket, registerHandler, services.terminals);
   });
   return socketServer;
 }

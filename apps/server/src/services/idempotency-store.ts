@@ -1,21 +1,15 @@
-import { hash } from 'node:crypto';
-
 import { ApiError } from '@pennant/shared';
 import { eq, lt } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { idempotentResponses } from '../db/schema/idempotency';
+import { deriveUuid } from './derive-uuid';
 
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 interface Execution {
   requestId: string;
   responseJson: string | Promise<string>;
-}
-
-/** Formats a hash of `text` as a version 8 UUID. */
-function deriveUuid(text: string): string {
-  return hash('sha256', text).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
 /** Runs a request once per `Idempotency-Key`. A failed request stores nothing, so it can be retried. */

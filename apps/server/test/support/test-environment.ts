@@ -13,6 +13,7 @@ export function createTestEnvironment(homeDirectory: string) {
     GIT_COMMITTER_NAME: 'Test',
     GIT_COMMITTER_EMAIL: 'test@example.com',
     PENNANT_HOST: '127.0.0.1',
+    PENNANT_PREVENT_SLEEP: 'false',
     PENNANT_PORT: '0',
     PENNANT_MAX_CONCURRENT_AGENTS: '16',
   };

@@ -28,7 +28,12 @@ export async function startTestServer({
     PENNANT_LOG_LEVEL: 'error',
     ...environment,
   });
-  const app = createApp({ config, agentAdapters: [], ...appOptions });
+  const app = createApp({
+    config,
+    agentAdapters: [],
+    wakeDestination: { address: '127.0.0.1', port: 9 },
+    ...appOptions,
+  });
   registerCleanup(app.close);
   const port = await app.listen();
   const token = app.services.devices.createToken('Test device', 'test-device');
