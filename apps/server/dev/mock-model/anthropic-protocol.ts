@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { TokenCounts } from '@pennant/shared';
 
 import {
+  addPrompt,
+  createEmptyRequest,
+  createId,
   splitIntoChunks,
   type MockProtocol,
   type MockRequest,
@@ -11,7 +12,7 @@ import {
   type MockToolCall,
 } from './mock-script';
 
-type Content = string | { type: string; text?: string; content?: Content }[];
+type Content = string | { type: string; name?: string; text?: string; content?: Content }[];
 
 interface MessagesRequestBody {
   model: string;
@@ -35,6 +36,7 @@ const ERROR_TYPES: Record<number, string> = {
 /** Text that Claude Code itself adds to user messages. */
 const INJECTED_TEXT_PATTERN = /^(<[a-z-]+[ >]|\[Request interrupted|\[Image|This session is being continued)/;
 const PLAN_FILE_PATTERN = /\/[^\s"]*\/\.claude\/plans\/[\w-]+\.md/;
+const WORKING_DIRECTORY_PATTERN = /Primary working directory: (.*?)\\n/;
 const COMPACTION_PATTERN = /create a detailed summary/i;
 
 function toBlocks(content: Content = []): Exclude<Content, string> {
@@ -54,19 +56,15 @@ function findPlanFilePath(body: unknown): string {
 function parseRequest(body: unknown): MockRequest {
   const { model, system, tools = [], messages } = body as MessagesRequestBody;
   const request: MockRequest = {
-    agentType: 'claude',
-    model,
+    ...createEmptyRequest('claude', model),
     instructions: getText(system),
-    prompts: [],
-    responseIndex: 0,
-    toolOutputs: [],
-    imageCount: 0,
-    isPlanMode: false,
+    workingDirectory: WORKING_DIRECTORY_PATTERN.exec(JSON.stringify(body))?.[1] ?? '',
     isSideRequest: tools.length === 0 || COMPACTION_PATTERN.test(getText(messages.at(-1)?.content)),
   };
   for (const { role, content } of messages) {
     if (role === 'assistant') {
       request.responseIndex += 1;
+      request.hasProposedPlan ||= toBlocks(content).some((block) => block.name === 'ExitPlanMode');
       continue;
     }
     for (const block of toBlocks(content)) {
@@ -75,11 +73,7 @@ function parseRequest(body: unknown): MockRequest {
       if (block.type === 'tool_result') request.toolOutputs.push(getText(block.content));
       if (text.includes('Plan mode is active')) request.isPlanMode = true;
       if (text.includes('Exited Plan Mode')) request.isPlanMode = false;
-      if (role === 'user' && text && !INJECTED_TEXT_PATTERN.test(text)) {
-        request.prompts.push(text);
-        request.responseIndex = 0;
-        request.toolOutputs = [];
-      }
+      if (role === 'user' && text && !INJECTED_TEXT_PATTERN.test(text)) addPrompt(request, text);
     }
   }
   return request;
@@ -131,10 +125,6 @@ function translateToolCall(toolCall: MockToolCall, body: unknown): ToolUse | Too
     case 'native_tool':
       return toolCall;
   }
-}
-
-function createId(prefix: string): string {
-  return `${prefix}_${randomUUID().replaceAll('-', '')}`;
 }
 
 function createEvents(body: unknown, response: MockResponse, usage: TokenCounts): MockStreamEvent[] {

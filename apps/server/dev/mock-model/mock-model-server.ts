@@ -8,9 +8,11 @@ import type { TokenCounts } from '@pennant/shared';
 
 import { anthropicProtocol } from './anthropic-protocol';
 import type { MockProtocol, MockRequest, MockResponse, MockScript } from './mock-script';
+import { openaiProtocol } from './openai-protocol';
 
 const PROTOCOLS_BY_PATH: Record<string, MockProtocol> = {
   '/v1/messages': anthropicProtocol,
+  '/v1/responses': openaiProtocol,
 };
 
 const DEFAULT_USAGE: TokenCounts = {

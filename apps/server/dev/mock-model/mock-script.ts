@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { AgentType, TokenCounts } from '@pennant/shared';
 
 export interface MockQuestion {
@@ -44,6 +46,7 @@ export interface MockRequest {
   agentType: AgentType;
   model: string;
   instructions: string;
+  workingDirectory: string;
   /** The user's messages, oldest first. */
   prompts: string[];
   /** How many responses the model has given since the last prompt. */
@@ -52,6 +55,8 @@ export interface MockRequest {
   toolOutputs: string[];
   imageCount: number;
   isPlanMode: boolean;
+  /** True when the model has proposed a plan since the last prompt. */
+  hasProposedPlan: boolean;
   /** True for a request outside the conversation, such as a compaction summary. */
   isSideRequest: boolean;
 }
@@ -70,4 +75,32 @@ export type MockStreamEvent = { type: string } & Record<string, unknown>;
 
 export function splitIntoChunks(text: string): string[] {
   return text.match(/\s*\S+\s*/g) ?? [text];
+}
+
+export function createEmptyRequest(agentType: AgentType, model: string): MockRequest {
+  return {
+    agentType,
+    model,
+    instructions: '',
+    workingDirectory: '',
+    prompts: [],
+    responseIndex: 0,
+    toolOutputs: [],
+    imageCount: 0,
+    isPlanMode: false,
+    hasProposedPlan: false,
+    isSideRequest: false,
+  };
+}
+
+/** Records a user's message, which starts a new turn. */
+export function addPrompt(request: MockRequest, prompt: string): void {
+  request.prompts.push(prompt);
+  request.responseIndex = 0;
+  request.toolOutputs = [];
+  request.hasProposedPlan = false;
+}
+
+export function createId(prefix: string): string {
+  return `${prefix}_${randomUUID().replaceAll('-', '')}`;
 }
