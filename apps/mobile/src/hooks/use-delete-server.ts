@@ -15,7 +15,7 @@ export function useDeleteServer({ id: serverId, name }: Server) {
   /** Resolves to true if the server no longer accepts the token. */
   async function tryRevokeToken(): Promise<boolean> {
     if (status === 'unauthorized') return true;
-    if (status === 'unreachable') return false;
+    if (status === 'offline') return false;
     try {
       const devices = await services.request(serverId, 'listDevices', {});
       const currentDevice = devices.find((device) => device.isCurrent);

@@ -1,7 +1,7 @@
-import { useReachability } from './use-reachability';
+import { useMachineEntries } from './use-machine-entries';
 
-/** Reachability, with a rejected token told apart from a server that is off. */
+/** The status of the machine that the server runs on, with a rejected token told apart from being offline. */
 export function useServerStatus(serverId: string) {
-  const { status, error } = useReachability(serverId);
-  return error?.kind === 'unauthorized' ? 'unauthorized' : status;
+  const hostEntry = useMachineEntries().find((entry) => entry.serverId === serverId && entry.isServerHost);
+  return hostEntry?.error?.kind === 'unauthorized' ? 'unauthorized' : (hostEntry?.status ?? 'connecting');
 }

@@ -8,11 +8,14 @@ import { AllowRulesScreen } from '../screens/AllowRulesScreen';
 import { EditServerScreen } from '../screens/EditServerScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { ModelPricesScreen } from '../screens/ModelPricesScreen';
+import { NoteScreen } from '../screens/NoteScreen';
 import { PairedDevicesScreen } from '../screens/PairedDevicesScreen';
 import { RepoSettingsScreen } from '../screens/RepoSettingsScreen';
+import { ResultScreen } from '../screens/ResultScreen';
 import { SchedulesScreen } from '../screens/SchedulesScreen';
 import { ServerSettingsScreen } from '../screens/ServerSettingsScreen';
 import { ServerSetupScreen } from '../screens/ServerSetupScreen';
+import { SessionScreen } from '../screens/SessionScreen';
 import { SessionSearchScreen } from '../screens/SessionSearchScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useTheme } from '../theme/theme';
@@ -50,6 +53,9 @@ export function RootNavigator() {
               <Stack.Screen name="Launch" component={LaunchScreen} />
               <Stack.Screen name="RepoSettings" component={RepoSettingsScreen} />
               <Stack.Screen name="Schedules" component={SchedulesScreen} />
+              <Stack.Screen name="Session" component={SessionScreen} />
+              <Stack.Screen name="Result" component={ResultScreen} />
+              <Stack.Screen name="Note" component={NoteScreen} />
               <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
               <Stack.Screen name="EditServer" component={EditServerScreen} />
               <Stack.Screen name="PairedDevices" component={PairedDevicesScreen} />

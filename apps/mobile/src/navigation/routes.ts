@@ -25,7 +25,7 @@ export type RootStackParamList = {
   AddServer: { pairingLink?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** With `scheduleId`, the form edits that schedule. */
-  Launch: { serverId?: string; scheduleId?: string } | undefined;
+  Launch: { serverId?: string; scheduleId?: string; isScheduled?: boolean } | undefined;
   RepoSettings: ServerParams & { repo: string };
   Schedules: undefined;
   SessionSearch: undefined;

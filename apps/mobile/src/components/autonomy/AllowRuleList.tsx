@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerMutation } from '../../hooks/use-server-mutation';
 import { formatTimeAgo } from '../../locales/format';
 import { getErrorMessage } from '../../services/error-message';
+import { getBaseName } from '../../services/path-name';
 import { showToast } from '../../stores/toast-store';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
@@ -45,7 +46,7 @@ export function AllowRuleList({ serverId, rules }: { serverId: string; rules: Al
     <>
       <Text color="textSecondary">{t('rules.hint')}</Text>
       {repoPaths.map((repoPath) => (
-        <Section key={repoPath} label={repoPath.split('/').pop()} hint={repoPath}>
+        <Section key={repoPath} label={getBaseName(repoPath)} hint={repoPath}>
           <ListGroup>
             {rules
               .filter((rule) => rule.repo === repoPath)

@@ -31,7 +31,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       cancelLabel={t('discard.cancel')}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => setIsConfirmed(true)}
-      onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClosed={() => isConfirmed && blockedAction && navigation.dispatch(blockedAction)}
     />
   );
 }

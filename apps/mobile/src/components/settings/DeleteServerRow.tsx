@@ -36,7 +36,7 @@ export function DeleteServerRow({ server }: { server: Server }) {
         isDestructive
         isOpen={sheetState === 'open'}
         title={t('delete.title', { name: server.name })}
-        message={t(status === 'unreachable' ? 'delete.messageOffline' : 'delete.message')}
+        message={t(status === 'offline' ? 'delete.messageOffline' : 'delete.message')}
         confirmLabel={t('delete.confirm')}
         onClose={() => setSheetState('closed')}
         onConfirm={() => setSheetState('confirmed')}

@@ -8,9 +8,9 @@ import { MachineIdenticon } from '../ui/MachineIdenticon';
 import { StatusChip } from '../ui/StatusChip';
 
 const CHIP_BY_STATUS = {
-  unknown: { tone: 'neutral', shape: 'ring' },
-  reachable: { tone: 'success', shape: 'square' },
-  unreachable: { tone: 'neutral', shape: 'dash' },
+  connecting: { tone: 'neutral', shape: 'ring' },
+  online: { tone: 'success', shape: 'square' },
+  offline: { tone: 'neutral', shape: 'dash' },
   unauthorized: { tone: 'danger', shape: 'diamond' },
 } as const;
 
@@ -23,9 +23,7 @@ export function ServerRow({ server, onPress }: { server: Server; onPress: () => 
       title={server.name}
       titleVariant="bodyStrong"
       subtitle={formatServerAddress(server.baseUrl)}
-      leading={
-        <MachineIdenticon machineId={server.machineId} size={28} isOffline={status === 'unreachable'} />
-      }
+      leading={<MachineIdenticon machineId={server.machineId} size={28} isOffline={status === 'offline'} />}
       value={<StatusChip label={t(`servers.status.${status}`)} {...CHIP_BY_STATUS[status]} />}
       onPress={onPress}
     />

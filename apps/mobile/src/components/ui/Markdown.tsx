@@ -1,23 +1,16 @@
 import { memo, useMemo } from 'react';
-import { Linking } from 'react-native';
 import { EnrichedMarkdownText, type MarkdownRenderers } from 'react-native-enriched-markdown';
 
 import { i18n } from '../../locales/i18n';
-import { showToast } from '../../stores/toast-store';
 import { useTheme } from '../../theme/theme';
 import { createMarkdownStyle } from './markdown-style';
+import { openWebLink } from './open-web-link';
 import { Text } from './Text';
 
 const NOTE_LINK_PREFIX = 'note:';
 
 /** With math enabled, text between two dollar amounts would be parsed as a formula. */
 const PARSER_FLAGS = { latexMath: false };
-
-function openWebLink(url: string): void {
-  if (/^https?:\/\//i.test(url)) {
-    Linking.openURL(url).catch(() => showToast(i18n.t('linkFailed'), 'error'));
-  }
-}
 
 function renderMediaLink({ url }: { url: string }) {
   return (

@@ -46,10 +46,20 @@ export function Sheet({
     setIsMounted(true);
   }
 
-  const handleDismissed = useEffectEvent(() => {
+  function finishClosing() {
     setIsMounted(false);
     onClosed?.();
-  });
+  }
+
+  /** The native event also follows `dismiss()`, by which time `isOpen` is false. */
+  function handleUserDismissal() {
+    if (isOpen) {
+      onClose();
+      finishClosing();
+    }
+  }
+
+  const handleDismissed = useEffectEvent(finishClosing);
   useEffect(() => {
     if (!isOpen) {
       void sheetRef.current?.dismiss().finally(() => handleDismissed());
@@ -67,7 +77,7 @@ export function Sheet({
       dismissible={isDismissible}
       backgroundColor={colors.background}
       scrollableRef={scrollViewRef}
-      onDidDismiss={() => isOpen && onClose()}
+      onDidDismiss={handleUserDismissal}
       header={
         <View style={styles.header}>
           <View style={styles.titleRow}>
@@ -100,5 +110,5 @@ const useStyles = createThemedStyles(() => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
 }));

@@ -28,6 +28,8 @@ export function ToastHost() {
     const timer = setTimeout(dismissToast, DURATION_MS_BY_TONE[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
+  // The store outlives this component, and a later mount must not show an old toast.
+  useEffect(() => dismissToast, []);
 
   if (!toast) {
     return null;

@@ -1,0 +1,154 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createFakeAdapters } from '../dev/fakes/create-fake-adapters';
+import { createFakeDeepLinks } from '../dev/fakes/fake-deep-links';
+import { FakeBackend } from '../test/support/fake-backend';
+import { createPermission, createSession } from '../test/support/fixtures';
+import { renderApp } from '../test/support/render-app';
+
+const PAIRING_LINK =
+  'pennant://pair?url=http%3A%2F%2Frack.local%3A7420&code=c0de&name=rack&machineId=rack-machine';
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function createBackend(sessionOverrides = {}) {
+  const backend = new FakeBackend();
+  const studio = backend.addServer({
+    sessions: [createSession({ title: 'Fix rounding', ...sessionOverrides })],
+  });
+  return { backend, studio };
+}
+
+test('shows the three Welcome options on a fresh install, with no request', async () => {
+  const backend = new FakeBackend();
+  const httpAdapter = jest.spyOn(backend, 'httpAdapter');
+  const createSocket = jest.spyOn(backend, 'createSocket');
+
+  await renderApp({ backend });
+
+  expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
+    'Try the demo',
+    'Set up a server',
+    'Add server',
+  ]);
+  expect(httpAdapter).not.toHaveBeenCalled();
+  expect(createSocket).not.toHaveBeenCalled();
+});
+
+test('returns to Welcome from any screen when the demo is exited', async () => {
+  await renderApp({ createDemoBackend: () => createBackend().backend });
+  await press('button', 'Try the demo');
+  await press('tab', 'Settings');
+  await press('button', /studio/);
+
+  await press('button', 'Exit demo');
+
+  expect(await screen.findByRole('button', { name: 'Try the demo' })).toBeOnTheScreen();
+  expect(screen.queryByText('Sample data on this phone')).toBeNull();
+});
+
+test('counts waiting requests on the Fleet tab', async () => {
+  await renderApp(createBackend({ status: 'waiting_permission', pendingPermissions: [createPermission()] }));
+
+  expect(await screen.findByRole('tab', { name: 'Fleet, 1 waiting' })).toBeOnTheScreen();
+});
+
+test('opens the pairing link that launched the app', async () => {
+  const platformAdapters = { ...createFakeAdapters(), deepLinks: createFakeDeepLinks(PAIRING_LINK) };
+
+  await renderApp({ platformAdapters });
+
+  expect(await screen.findByText('Pair with rack?')).toBeOnTheScreen();
+});
+
+test('recovers from a render error through the error boundary', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { platformAdapters } = await renderApp(createBackend());
+  jest.spyOn(platformAdapters.deviceInfo, 'getAppVersion').mockImplementation(() => {
+    throw new Error('getAppVersion failed');
+  });
+  await press('tab', 'Settings');
+
+  await press('button', 'Back to the start');
+
+  expect(await screen.findByText('Fix rounding')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+describe('deleting a server', () => {
+  async function deleteStudio() {
+    await press('tab', 'Settings');
+    await press('button', /studio\.local/);
+    await press('button', 'Delete server');
+    await press('button', 'Delete');
+  }
+
+  test('removes its sessions and its stored token, and keeps the other server', async () => {
+    const { backend } = createBackend();
+    backend.addServer({ name: 'rack', sessions: [createSession({ title: 'Upgrade queue' })] });
+    const { platformAdapters } = await renderApp({ backend });
+    await screen.findByText('Fix rounding');
+
+    await deleteStudio();
+    await screen.findByText(/studio was deleted/);
+    await press('tab', 'Fleet');
+
+    expect(screen.getByText('Upgrade queue')).toBeOnTheScreen();
+    expect(screen.queryByText('Fix rounding')).toBeNull();
+    expect(platformAdapters.secureStorage.getAllKeys()).toEqual(['server.rack']);
+  });
+
+  test('says that the token was not revoked when the server is off', async () => {
+    const { backend, studio } = createBackend();
+    studio.availability = 'refused';
+    await renderApp({ backend });
+
+    await deleteStudio();
+
+    expect(await screen.findByText(/its token wasn’t revoked/)).toBeOnTheScreen();
+  });
+});
+
+describe('app lock', () => {
+  function setAppState(appState) {
+    return act(async () => {
+      AppState.addEventListener.mock.calls
+        .filter(([name]) => name === 'change')
+        .forEach(([, listener]) => listener(appState));
+    });
+  }
+
+  async function enableAppLock() {
+    AppState.addEventListener.mockClear();
+    const view = await renderApp(createBackend());
+    await press('tab', 'Settings');
+    await press('switch', /App lock/);
+    await waitFor(() => expect(screen.getByRole('switch', { name: /App lock/ })).toBeChecked());
+    return view;
+  }
+
+  test('hides the app after a return from the background until authentication succeeds', async () => {
+    const { platformAdapters } = await enableAppLock();
+    jest.spyOn(platformAdapters.appLock, 'authenticateUser').mockResolvedValueOnce(false);
+
+    await setAppState('background');
+    await setAppState('active');
+    expect(screen.queryByRole('tab', { name: 'Fleet' })).toBeNull();
+    await press('button', 'Unlock');
+
+    expect(await screen.findByRole('tab', { name: 'Fleet' })).toBeOnTheScreen();
+  });
+
+  test('is locked on a cold start', async () => {
+    const { platformAdapters, unmount } = await enableAppLock();
+    unmount();
+    jest.spyOn(platformAdapters.appLock, 'authenticateUser').mockResolvedValue(false);
+
+    await renderApp({ platformAdapters });
+
+    expect(screen.getByText('Pennant is locked')).toBeOnTheScreen();
+  });
+});
