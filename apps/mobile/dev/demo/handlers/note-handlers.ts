@@ -1,4 +1,4 @@
-import type { NoteSearchResult } from '@pennant/shared';
+import { getTitleKey, type NoteSearchResult, parseLinkTitleKeys } from '@pennant/shared';
 
 import { type DemoNote, getById, removeById } from '../demo-state';
 import type { DemoHandlers } from './handler-types';
@@ -6,7 +6,8 @@ import type { DemoHandlers } from './handler-types';
 const SNIPPET_LENGTH = 140;
 
 function listLinkedNotes(note: DemoNote, notes: DemoNote[]): DemoNote[] {
-  return notes.filter(({ title }) => note.body.includes(`[[${title}]]`));
+  const titleKeys = parseLinkTitleKeys(note.body);
+  return notes.filter(({ title }) => titleKeys.includes(getTitleKey(title)));
 }
 
 function createSearchResult(note: DemoNote, notes: DemoNote[], terms: string[]): NoteSearchResult {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
+import { getChartColor } from '../../theme/chart-color';
 import { useTheme } from '../../theme/theme';
-import { getSeriesColor } from './chart-scale';
 import type { UsageMetric, UsageSummary } from './usage-summary';
 
 const BAR_WIDTH_RATIO = 0.72;
@@ -34,7 +34,7 @@ export const DailyBars = memo(function DailyBars({
     summary.groups.forEach((group, groupIndex) => {
       const barHeight = ((day.amountsByGroupKey.get(group.key)?.[metric] ?? 0) / axisMaximum) * height;
       if (barHeight > 0) {
-        const color = getSeriesColor(chartColors, groupIndex);
+        const color = getChartColor(chartColors, groupIndex);
         const rectangle = `M${left} ${bottom}h${barWidth}v${-barHeight}h${-barWidth}z`;
         pathByColor.set(color, (pathByColor.get(color) ?? '') + rectangle);
         bottom -= barHeight;

@@ -5,11 +5,11 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { formatTokenCount, formatUsd } from '../../locales/format';
 import { SPACING } from '../../theme/metrics';
+import { getChartColor } from '../../theme/chart-color';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { Text } from '../ui/Text';
-import { getSeriesColor } from './chart-scale';
 import type { UsageAmounts, UsageMetric, UsageSummary } from './usage-summary';
 
 const BAR_HEIGHT = 10;
@@ -65,7 +65,7 @@ export function UsageBreakdown({ summary, metric }: { summary: UsageSummary; met
           metric={metric}
           bar={{
             percent: (group[metric] / largestAmount) * 100,
-            color: getSeriesColor(chartColors, groupIndex),
+            color: getChartColor(chartColors, groupIndex),
           }}
         />
       ))}

@@ -14,8 +14,3 @@ export function getAxisMaximum(largestValue: number, metric: UsageMetric): numbe
 export function formatAxisValue(value: number, metric: UsageMetric): string {
   return (metric === 'cost' ? formatUsd(value) : formatTokenCount(value)).replace(/\.0+(?!\d)/, '');
 }
-
-/** Groups past the end of the palette share its last color. */
-export function getSeriesColor(chartColors: readonly [string, ...string[]], groupIndex: number): string {
-  return chartColors[Math.min(groupIndex, chartColors.length - 1)] ?? chartColors[0];
-}

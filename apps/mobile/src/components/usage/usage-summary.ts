@@ -1,7 +1,7 @@
 import { sumTokens, type UsageRecord } from '@pennant/shared';
 import moment from 'moment';
 
-import { getBaseName } from '../../locales/format';
+import { getBaseName } from '../../services/path-name';
 
 export type UsageMetric = 'cost' | 'tokens';
 export type UsageGrouping = 'machine' | 'repo' | 'model';

@@ -1,0 +1,69 @@
+import { getNodeRadius, type GraphNode, type Point } from './graph-layout';
+
+export const LABEL_FONT_SIZE = 12;
+const LABEL_HEIGHT = 16;
+const MAX_LABEL_LENGTH = 22;
+/** Text cannot be measured before it is drawn, so widths are estimated. CJK characters are a full em. */
+const NARROW_CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.56;
+const FIRST_WIDE_CHARACTER = '\u2e80';
+
+/** `x` and `y` are the center. */
+interface Box extends Point {
+  width: number;
+  height: number;
+}
+
+export interface GraphLabel extends Box {
+  key: string;
+  text: string;
+}
+
+function doBoxesOverlap(left: Box, right: Box): boolean {
+  return (
+    Math.abs(left.x - right.x) * 2 < left.width + right.width &&
+    Math.abs(left.y - right.y) * 2 < left.height + right.height
+  );
+}
+
+/** Labels the selected node, its neighbors, then the most linked, wherever the label covers nothing. */
+export function placeLabels(nodes: GraphNode[], scale: number, selectedKey: string | null): GraphLabel[] {
+  const getPriority = (node: GraphNode) =>
+    node.key === selectedKey ? 2 : Number(node.neighborKeys.has(selectedKey ?? ''));
+  const occupiedBoxes: Box[] = nodes.map((node) => {
+    const diameter = getNodeRadius(node) * 2;
+    return { x: node.x * scale, y: node.y * scale, width: diameter, height: diameter };
+  });
+  const labels: GraphLabel[] = [];
+
+  for (const node of [...nodes].sort((left, right) => getPriority(right) - getPriority(left))) {
+    const titleCharacters = [...node.item.title];
+    const characters =
+      titleCharacters.length > MAX_LABEL_LENGTH
+        ? [...titleCharacters.slice(0, MAX_LABEL_LENGTH - 1), '…']
+        : titleCharacters;
+    const width = characters.reduce(
+      (sum, character) =>
+        sum + (character >= FIRST_WIDE_CHARACTER ? LABEL_FONT_SIZE : NARROW_CHARACTER_WIDTH),
+      4,
+    );
+    const offset = getNodeRadius(node) + LABEL_HEIGHT / 2 + 2;
+    const candidates = [offset, -offset].map((offsetY) => {
+      return {
+        key: node.key,
+        text: characters.join(''),
+        x: node.x * scale,
+        y: node.y * scale + offsetY,
+        width,
+        height: LABEL_HEIGHT,
+      };
+    });
+    const label =
+      candidates.find((candidate) => !occupiedBoxes.some((box) => doBoxesOverlap(box, candidate))) ??
+      (node.key === selectedKey ? candidates[0] : undefined);
+    if (label) {
+      labels.push(label);
+      occupiedBoxes.push(label);
+    }
+  }
+  return labels;
+}
