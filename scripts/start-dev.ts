@@ -28,6 +28,8 @@ async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevSe
       port: 'auto',
       hot: false,
       static: false,
+      // Its handlers would exit before the dev servers have deleted their data.
+      setupExitSignals: false,
       setupMiddlewares: (middlewares) => [
         ...middlewares,
         {
