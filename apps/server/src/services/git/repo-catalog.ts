@@ -46,8 +46,7 @@ export class RepoCatalog {
 
   async getRepo(path: string): Promise<Repo> {
     const repoPath = resolve('/', path);
-    const hasRepo = (repos: Repo[] | null) => repos?.some((repo) => repo.path === repoPath);
-    const repo = hasRepo(this.repos) || hasRepo(await this.refresh()) ? await this.readRepo(repoPath) : null;
+    const repo = (await this.isDiscovered(repoPath)) ? await this.readRepo(repoPath) : null;
     if (repo?.path !== repoPath) {
       await this.assertGitInstalled();
       throw new ApiError('repo_not_found', `repo ${path} is not a git repository under PENNANT_REPO_ROOTS`);
@@ -76,6 +75,12 @@ export class RepoCatalog {
     ]);
     const worktree = repo?.worktrees.find((candidate) => candidate.path === topLevel);
     return repo && worktree ? { repo: repo.path, worktree: worktree.path, branch: worktree.branch } : null;
+  }
+
+  private async isDiscovered(repoPath: string): Promise<boolean> {
+    const hasRepo = (repos: Repo[] | null) => repos?.some((repo) => repo.path === repoPath) ?? false;
+    // A refresh in progress may have passed the directory before the repository was created.
+    return hasRepo(this.repos) || hasRepo(await this.pendingRefresh) || hasRepo(await this.refresh());
   }
 
   private async scanRepos(): Promise<Repo[]> {
