@@ -72,6 +72,8 @@ export function createFleetPoller(options: FleetPollerOptions) {
     queryFn: ({ signal }) => sessionCache.mergePoll(serverId, () => fetchSnapshot(signal)),
     // Components only read this query.
     enabled: false,
+    // The poller stops itself in the background, so react-query must not also pause it.
+    networkMode: 'always',
     structuralSharing: false,
     gcTime: Infinity,
     ...offlineCache.getQueryOptions<FleetSnapshot>(queryKey, { isPinned: true }),

@@ -1,3 +1,4 @@
+import type { EndpointName } from '@pennant/shared';
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { KeyValueStorage } from '../platform/storage';
@@ -110,6 +111,17 @@ export function createOfflineCache({ storage, queryClient, isSavedServer }: Offl
         },
         initialDataUpdatedAt: () => indexStore.getState()[getStorageKey(queryKey)]?.updatedAt,
       };
+    },
+
+    /** Every stored response of one endpoint, whatever its request was. */
+    listStoredData<Data>(serverId: string, endpointName: EndpointName): { data: Data; updatedAt: number }[] {
+      flushWrites();
+      // A hashed key is a JSON array, so the prefix is the shorter key without its closing bracket.
+      const keyPrefix = getStorageKey([serverId, endpointName]).slice(0, -1);
+      return Object.entries(indexStore.getState()).flatMap(([storageKey, { updatedAt }]) => {
+        const json = storageKey.startsWith(keyPrefix) ? storage.getItem(storageKey) : null;
+        return json === null ? [] : [{ data: JSON.parse(json), updatedAt }];
+      });
     },
 
     /** For data that was deleted on the server. */

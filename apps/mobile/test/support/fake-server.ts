@@ -45,7 +45,8 @@ export class FakeServer {
   readonly name: string;
   readonly baseUrl: string;
   readonly isSaved: boolean;
-  token: string;
+  /** Null accepts requests without one, as a demo server does. */
+  token: string | null;
   machine: Machine;
   sessions: Session[];
   /** Every request that was sent to the address, also while the server was unavailable. */
@@ -134,7 +135,8 @@ export class FakeServer {
 
   private runHandler(request) {
     const { name, headers, body } = request;
-    if (!ANONYMOUS_ENDPOINTS.includes(name) && headers.Authorization !== `Bearer ${this.token}`) {
+    const isTokenRequired = this.token !== null && !ANONYMOUS_ENDPOINTS.includes(name);
+    if (isTokenRequired && headers.Authorization !== `Bearer ${this.token}`) {
       throw new ApiError('unauthorized', 'the bearer token is missing or invalid');
     }
     const bodyError = ENDPOINTS[name].body?.safeParse(body).error;

@@ -7,6 +7,7 @@ import { UiProviders } from '../../src/components/layout/UiProviders';
 import type { RootStackParamList } from '../../src/navigation/routes';
 import { PlatformAdaptersContext } from '../../src/platform/platform-adapters';
 import { createTestServices, type TestServicesOptions } from './create-test-services';
+import { setWindowSize, type WindowName } from './window-size';
 
 const ROUTE_NAMES: (keyof RootStackParamList)[] = [
   'Tabs',
@@ -34,10 +35,12 @@ const EmptyScreen = () => null;
 interface RenderScreenOptions extends TestServicesOptions {
   name: string;
   params?: object;
+  windowName?: WindowName;
 }
 
 /** Renders `Screen` as route `name`, pushed on `Tabs`. Every other route is an empty screen. */
-export async function renderScreen(Screen, { name, params, ...options }: RenderScreenOptions) {
+export async function renderScreen(Screen, { name, params, windowName, ...options }: RenderScreenOptions) {
+  setWindowSize(windowName);
   const services = await createTestServices(options);
   const navigationRef = createNavigationContainerRef();
   const view = render(
