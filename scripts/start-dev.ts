@@ -7,7 +7,7 @@ import { rspack } from '@rspack/core';
 import { RspackDevServer } from '@rspack/dev-server';
 
 import { createPreviewConfig } from '../apps/mobile/dev/preview/preview-config.mts';
-import type { PreviewServer } from '../apps/mobile/dev/preview/preview-controls';
+import { type PreviewServer, toPreviewServer } from '../apps/mobile/dev/preview/preview-controls';
 import { startDevServers } from '../apps/server/dev/start-dev-servers';
 import { MOBILE_DIRECTORY, REACT_NATIVE_CLI } from './mobile-project';
 
@@ -71,12 +71,7 @@ const stopRequest = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => pr
 const devServers = await startDevServers({ eventDelayMs: MODEL_EVENT_DELAY_MS });
 const phoneBundler = startPhoneBundler();
 try {
-  const servers = devServers.servers.map(({ name, baseUrl, machineId, token }) => ({
-    name,
-    baseUrl,
-    machineId,
-    token,
-  }));
+  const servers = devServers.servers.map(toPreviewServer);
   const previewServer = await startPreviewServer(servers);
   printAddresses(previewServer, servers);
   await stopRequest;

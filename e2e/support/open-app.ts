@@ -1,7 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { type DeviceName, DEVICES } from '../../apps/mobile/dev/preview/devices';
-import type { PreviewServer } from '../../apps/mobile/dev/preview/preview-controls';
+import { type PreviewServer, toPreviewServer } from '../../apps/mobile/dev/preview/preview-controls';
 
 export interface OpenAppOptions {
   /** Saved in the app before the page is returned. */
@@ -48,7 +48,7 @@ export async function openApp(browser: Browser, previewUrl: string, options: Ope
 
   await page.evaluate(
     (previewServers) => window.previewControls.connectServers(previewServers),
-    servers.map(({ name, baseUrl, machineId, token }) => ({ name, baseUrl, machineId, token })),
+    servers.map(toPreviewServer),
   );
   if (options.isDemo) await page.evaluate(() => window.previewControls.enterDemo());
   await page.locator('#root > *').first().waitFor();

@@ -5,6 +5,11 @@ export interface PreviewServer {
   token: string;
 }
 
+/** Drops a dev server's other fields, which cannot be serialized. */
+export function toPreviewServer({ name, baseUrl, machineId, token }: PreviewServer): PreviewServer {
+  return { name, baseUrl, machineId, token };
+}
+
 /** What the frame's panel and the browser tests can do to the running app from outside its screens. */
 export interface PreviewControls {
   connectServers(servers: readonly PreviewServer[]): Promise<void>;

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 
+import { eraseAppStorage } from '../adapters/browser-storage';
 import { type DeviceName, DEVICES } from '../devices';
 import type { PreviewServer } from '../preview-controls';
 
@@ -18,7 +19,7 @@ export function ControlPanel({ servers, selectedDevice, onSelectDevice, getAppWi
   }
 
   function eraseAppData() {
-    localStorage.clear();
+    eraseAppStorage();
     restartApp();
   }
 
