@@ -100,3 +100,17 @@ test('revokes the token of a deleted server', async ({ openApp, startServers }) 
   await page.getByRole('button', { name: 'Try the demo' }).waitFor();
   expect((await getAutonomyResponse(servers[0])).status).toBe(401);
 });
+
+test('revokes another paired device', async ({ openApp, startServers }) => {
+  const [studio] = await startServers(1);
+  const token = studio.services.devices.createToken('Old tablet');
+  const page = await openApp({ servers: [studio] });
+  await openServerSettings(page);
+
+  await click(page, 'button', 'Paired devices');
+  await click(page, 'button', 'Revoke Old tablet');
+  await click(page, 'button', 'Revoke');
+
+  await page.getByText('Old tablet was revoked').waitFor();
+  expect((await getAutonomyResponse({ ...studio, token })).status).toBe(401);
+});

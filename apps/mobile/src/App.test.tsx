@@ -142,6 +142,14 @@ describe('app lock', () => {
     expect(await screen.findByRole('tab', { name: 'Fleet' })).toBeOnTheScreen();
   });
 
+  test('hides the app in the app switcher', async () => {
+    await enableAppLock();
+
+    await setAppState('inactive');
+
+    expect(screen.queryByRole('tab', { name: 'Fleet' })).toBeNull();
+  });
+
   test('is locked on a cold start', async () => {
     const { platformAdapters, unmount } = await enableAppLock();
     unmount();

@@ -11,6 +11,8 @@ export function useAppLock() {
   const { appLock } = usePlatformAdapters();
   const isEnabled = useSettings((settings) => settings.isAppLockEnabled);
   const [isLocked, setIsLocked] = useState(isEnabled);
+  // iOS shows the app switcher while the app is inactive, before it reaches the background.
+  const [isInactive, setIsInactive] = useState(false);
   const isPromptDueRef = useRef(isEnabled);
   const isPromptingRef = useRef(false);
 
@@ -24,6 +26,7 @@ export function useAppLock() {
   }, [appLock, t]);
 
   const handleAppState = useEffectEvent((appState: AppStateStatus) => {
+    setIsInactive(isEnabled && appState === 'inactive' && !isPromptingRef.current);
     // Android's passcode prompt is another activity, so it moves this app to the background.
     if (!isEnabled || isPromptingRef.current) return;
     if (appState === 'background') {
@@ -42,5 +45,5 @@ export function useAppLock() {
     return () => subscription.remove();
   }, []);
 
-  return { isLocked, requestUnlock };
+  return { isLocked: isLocked || isInactive, requestUnlock };
 }

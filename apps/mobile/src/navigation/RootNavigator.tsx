@@ -17,6 +17,7 @@ import { ServerSettingsScreen } from '../screens/ServerSettingsScreen';
 import { ServerSetupScreen } from '../screens/ServerSetupScreen';
 import { SessionScreen } from '../screens/SessionScreen';
 import { SessionSearchScreen } from '../screens/SessionSearchScreen';
+import { TerminalScreen } from '../screens/TerminalScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useTheme } from '../theme/theme';
 import type { RootStackParamList } from './routes';
@@ -56,6 +57,7 @@ export function RootNavigator() {
               <Stack.Screen name="Session" component={SessionScreen} />
               <Stack.Screen name="Result" component={ResultScreen} />
               <Stack.Screen name="Note" component={NoteScreen} />
+              <Stack.Screen name="Terminal" component={TerminalScreen} />
               <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
               <Stack.Screen name="EditServer" component={EditServerScreen} />
               <Stack.Screen name="PairedDevices" component={PairedDevicesScreen} />

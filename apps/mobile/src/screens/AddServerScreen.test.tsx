@@ -17,6 +17,8 @@ async function renderAddServer({ pairingLink, ...serverOptions } = {}) {
 }
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const waitForTabs = (navigationRef) =>
+  waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Tabs'));
 
 function submitForm({ address = 'studio.local:7420', token = 'studio-token' } = {}) {
   fireEvent.changeText(screen.getByLabelText('Address'), address);
@@ -31,7 +33,7 @@ test('saves a server that passes the test and opens Fleet', async () => {
 
   submitForm({ address: ' Studio.local:7420/ ', token: 'Bearer studio-token\n' });
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Tabs'));
+  await waitForTabs(navigationRef);
   expect(getSavedServers()).toMatchObject([{ name: 'studio', baseUrl: 'http://studio.local:7420' }]);
 });
 
@@ -66,14 +68,14 @@ test.each([
 });
 
 test('sends extra headers with the test', async () => {
-  const { studio, getSavedServers } = await renderAddServer();
+  const { studio, navigationRef } = await renderAddServer();
   pressButton('Add headers for an access proxy');
   fireEvent.changeText(screen.getByLabelText('Header 1 name'), 'X-Proxy-Key');
   fireEvent.changeText(screen.getByLabelText('Header 1 value'), 'proxy-secret');
 
   submitForm();
 
-  await waitFor(() => expect(getSavedServers()).toHaveLength(1));
+  await waitForTabs(navigationRef);
   expect(studio.requests.slice(0, 2)).toMatchObject([
     { name: 'getIdentity', headers: { 'X-Proxy-Key': 'proxy-secret' } },
     { name: 'getHealth', headers: { 'X-Proxy-Key': 'proxy-secret' } },
@@ -109,7 +111,7 @@ describe('with a pairing link', () => {
   });
 
   test('redeems the code only once when the test is retried', async () => {
-    const { studio, getSavedServers } = await renderAddServer({ pairingLink: PAIRING_LINK });
+    const { studio, navigationRef } = await renderAddServer({ pairingLink: PAIRING_LINK });
     const health = { service: 'pennant', machineId: studio.machineId, version: '0.1.0', apiVersion: 1 };
     studio.handle(
       'getHealth',
@@ -119,7 +121,7 @@ describe('with a pairing link', () => {
     pressButton('Pair and save');
     fireEvent.press(await screen.findByRole('button', { name: 'Test again' }));
 
-    await waitFor(() => expect(getSavedServers()).toHaveLength(1));
+    await waitForTabs(navigationRef);
     expect(studio.getRequests('pairDevice')).toHaveLength(1);
   });
 

@@ -3,6 +3,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,6 +41,7 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
   const { t } = useTranslation(['settings', 'autonomy', 'errors']);
   const serverId = server.id;
   const status = useServerStatus(serverId);
+  const address = server.isDemo ? t('servers.demo') : formatServerAddress(server.baseUrl);
   const policyQuery = useServerQuery(serverId, 'getAutonomy', {}, { isStoredOffline: true });
 
   return (
@@ -47,7 +49,7 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
       header={
         <CompactHeader
           title={server.name}
-          subtitle={`${t(`servers.status.${status}`)} · ${formatServerAddress(server.baseUrl)}`}
+          subtitle={`${t(`servers.status.${status}`)} · ${address}`}
           actions={
             !server.isDemo && (
               <IconButton
@@ -95,6 +97,12 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
 
       <Section label={t('server.manage')}>
         <ListGroup>
+          <ListRow
+            hasChevron
+            icon={SquareTerminal}
+            title={t('server.terminal')}
+            onPress={() => navigation.navigate('Terminal', { serverId })}
+          />
           <ListRow
             hasChevron
             icon={Smartphone}

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from 'react';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,7 @@ export function ScrollScreen({ header, footer, refreshControl, children }: Scrol
 
   return (
     <ScreenFrame>
-      {header}
+      <View style={styles.column}>{header}</View>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerOverlap + CARET_CLEARANCE}
@@ -35,7 +35,11 @@ export function ScrollScreen({ header, footer, refreshControl, children }: Scrol
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}
         style={styles.scrollView}
-        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) }]}
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) },
+        ]}
       >
         <ScrollToOffsetContext value={scrollToOffset}>{children}</ScrollToOffsetContext>
       </KeyboardAwareScrollView>
@@ -53,11 +57,9 @@ export function ScrollScreen({ header, footer, refreshControl, children }: Scrol
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: SIZES.contentWidth },
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.contentWidth,
     gap: 20,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,

@@ -22,7 +22,7 @@ export function ServerRow({ server, onPress }: { server: Server; onPress: () => 
       hasChevron
       title={server.name}
       titleVariant="bodyStrong"
-      subtitle={formatServerAddress(server.baseUrl)}
+      subtitle={server.isDemo ? t('servers.demo') : formatServerAddress(server.baseUrl)}
       leading={<MachineIdenticon machineId={server.machineId} size={28} isOffline={status === 'offline'} />}
       value={<StatusChip label={t(`servers.status.${status}`)} {...CHIP_BY_STATUS[status]} />}
       onPress={onPress}

@@ -14,7 +14,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
   const { isLocked, requestUnlock } = useAppLock();
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+      <View collapsable={false} aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
         {children}
       </View>
       {isLocked && (

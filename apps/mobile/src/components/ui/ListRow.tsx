@@ -15,7 +15,7 @@ export interface ListRowProps {
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
-  /** Shown at the end of the row, or below the title at large text sizes. */
+  /** Shown at the end of the row, or below the title where it does not fit. */
   value?: ReactNode;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -53,18 +53,19 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color={color} />)}
-      <View style={styles.text}>
-        <Text variant={isDestructive ? 'bodyStrong' : titleVariant} color={color}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textTertiary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
+          <Text variant={isDestructive ? 'bodyStrong' : titleVariant} color={color}>
+            {title}
           </Text>
-        ) : null}
-        {isLargeText && valueElement}
+          {subtitle ? (
+            <Text variant="secondary" color="textTertiary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {valueElement}
       </View>
-      {!isLargeText && valueElement ? <View style={styles.value}>{valueElement}</View> : null}
       {isPending && <Spinner />}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={16} />}
@@ -97,6 +98,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1 },
-  value: { maxWidth: '55%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  fullWidth: { flexBasis: '100%' },
 });

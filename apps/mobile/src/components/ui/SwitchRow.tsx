@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, SIZES } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const TRACK_WIDTH = 46;
-const THUMB_SIZE = 22;
-const THUMB_INSET = 3;
+const THUMB_SIZE = 20;
+const THUMB_INSET = 4;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET;
 
 interface SwitchRowProps extends Pick<
@@ -32,7 +32,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       onPress={() => onValueChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack, rowProps.disabled && styles.disabled]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
         </View>
       }
     />
@@ -42,17 +42,20 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     width: TRACK_WIDTH,
-    padding: THUMB_INSET,
+    padding: THUMB_INSET - SIZES.outline,
+    borderWidth: SIZES.outline,
+    borderColor: colors.textTertiary,
     marginVertical: -THUMB_INSET,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.textTertiary,
+    backgroundColor: colors.surfaceMuted,
   },
-  checkedTrack: { backgroundColor: colors.primary },
+  checkedTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.textTertiary,
   },
+  checkedThumb: { backgroundColor: colors.surface },
 }));

@@ -31,12 +31,14 @@ export function useButtonVariant(variant: ButtonVariant, isDisabled: boolean) {
   const { colors } = useTheme();
   const enabledColors = COLORS_BY_VARIANT[variant];
   const { content, fill, border } = isDisabled ? getDisabledColors(enabledColors) : enabledColors;
+  const borderColor = border ?? fill;
   const containerStyle: ViewStyle = {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: fill && colors[fill],
-    ...(border && { borderWidth: SIZES.outline, borderColor: colors[border] }),
+    // Every filled variant has a border, so that buttons side by side have one height.
+    ...(borderColor && { borderWidth: SIZES.outline, borderColor: colors[borderColor] }),
   };
   return { contentColor: content, containerStyle };
 }
