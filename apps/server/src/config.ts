@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { homedir, hostname, totalmem } from 'node:os';
+import { hostname, totalmem, userInfo } from 'node:os';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
 import { parseEnv } from 'node:util';
 
@@ -79,7 +79,7 @@ function isInsideDirectory(path: string, directory: string): boolean {
 
 /** Reads `environment` and the `.env` file in the data directory. `environment` takes precedence. */
 export function loadConfig(environment: Environment) {
-  const homeDirectory = environment.HOME || homedir();
+  const homeDirectory = environment.HOME || userInfo().homedir;
   const dataDirectory = resolvePath(
     environment.PENNANT_DATA_DIRECTORY?.trim() || '~/.pennant',
     homeDirectory,

@@ -1,12 +1,10 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
-import { constants } from 'node:zlib';
 
 import { ApiError, ENDPOINTS } from '@pennant/shared';
-import compression from 'compression';
 import { Elysia } from 'elysia';
 import type { Logger } from 'pino';
 import type { ServerRequest } from 'srvx';
-import { serve } from 'srvx/node';
+import { toNodeHandler } from 'srvx/node';
 
 import { toApiError } from './api-error';
 import { createErrorResponse } from './responses';
@@ -58,16 +56,6 @@ export function createRequestListener(
   executor: RouteExecutor,
   logger: Logger,
 ): RequestListener {
-  const router = createRouter(routes, executor, logger);
-  // The package's types require Express objects, but it uses only the node:http ones.
-  const compress = compression({
-    level: constants.Z_BEST_SPEED,
-    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-  }) as unknown as Middleware;
-
-  // Only the handler is used: the app owns the node:http server, because Socket.IO attaches to it.
-  const { node } = serve({ fetch: router.fetch, manual: true, gracefulShutdown: false });
-  const handleRequest = node?.handler as RequestListener;
-
-  return (request, response) => compress(request, response, () => handleRequest(request, response));
+  // Elysia's own listen() would break the WebSocket upgrade of Socket.IO.
+  return toNodeHandler(createRouter(routes, executor, logger).fetch) as RequestListener;
 }

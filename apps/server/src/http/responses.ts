@@ -1,3 +1,6 @@
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
+
 import type { ApiError } from '@pennant/shared';
 import { FastResponse } from 'srvx/node';
 
@@ -5,14 +8,32 @@ import { FAILED_ATTEMPT_WINDOW_SECONDS } from '../services/auth/auth-service';
 
 // no-store keeps transcripts out of proxy caches and the phone's HTTP cache. Clients hold the ETag themselves.
 const COMMON_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+const MIN_COMPRESSED_LENGTH = 1024;
 
 /** An empty `json` is a response without a body. */
-export function createResponse(status: number, json: string, headers: Record<string, string> = {}): Response {
+export function createResponse(
+  status: number,
+  json: string | Buffer<ArrayBuffer>,
+  headers: Record<string, string> = {},
+): Response {
   const contentType = json ? { 'content-type': 'application/json; charset=utf-8' } : undefined;
   return new FastResponse(json || null, {
     status,
     headers: { ...COMMON_HEADERS, ...contentType, ...headers },
   });
+}
+
+export async function createCompressedResponse(
+  json: string,
+  headers: Record<string, string>,
+  acceptEncoding = '',
+): Promise<Response> {
+  const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(acceptEncoding);
+  if (!acceptsGzip || json.length < MIN_COMPRESSED_LENGTH) {
+    return createResponse(200, json, headers);
+  }
+  const compressedJson = await promisify(gzip)(json, { level: constants.Z_BEST_SPEED });
+  return createResponse(200, compressedJson, { ...headers, 'content-encoding': 'gzip' });
 }
 
 export function createErrorResponse(error: ApiError): Response {

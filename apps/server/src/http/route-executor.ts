@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { IncomingMessage } from 'node:http';
+import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 
 import { type Endpoint, ENDPOINTS, idSchema, MAX_JSON_BODY_BYTES } from '@pennant/shared';
 import * as z from 'zod';
@@ -8,7 +8,7 @@ import type { AuthService } from '../services/auth/auth-service';
 import type { IdempotencyStore } from '../services/idempotency-store';
 import { parseInput } from '../validation';
 import { readJsonBody } from './request-body';
-import { createResponse } from './responses';
+import { createCompressedResponse, createResponse } from './responses';
 import { type Route, type RouteRequest, SerializedJson } from './route';
 
 const paramsSchema = z.record(z.string(), idSchema).default({});
@@ -60,17 +60,24 @@ export class RouteExecutor {
         ),
     };
     return endpoint.method === 'GET'
-      ? this.executeRead(route, request, message.headers['if-none-match'])
+      ? this.executeRead(route, request, message.headers)
       : this.executeWrite(route, request, message.headers['idempotency-key']);
   }
 
-  private async executeRead(route: Route, request: RouteRequest, ifNoneMatch = ''): Promise<Response> {
+  private async executeRead(
+    route: Route,
+    request: RouteRequest,
+    requestHeaders: IncomingHttpHeaders,
+  ): Promise<Response> {
+    const ifNoneMatch = requestHeaders['if-none-match'] ?? '';
     const versionTag = route.getVersion && `"${this.instanceId}-${route.getVersion()}"`;
     const json = versionTag && ifNoneMatch.includes(versionTag) ? '' : await callHandler(route, request);
     const tag = versionTag ?? `"${hash('sha1', json, 'base64url')}"`;
     // Weak, because compression changes the bytes.
     const headers = { etag: `W/${tag}` };
-    return ifNoneMatch.includes(tag) ? createResponse(304, '', headers) : createResponse(200, json, headers);
+    return ifNoneMatch.includes(tag)
+      ? createResponse(304, '', headers)
+      : createCompressedResponse(json, headers, requestHeaders['accept-encoding']);
   }
 
   private async executeWrite(

@@ -6,7 +6,7 @@ export interface Token {
 }
 
 // In scripts that are written without spaces, each character is a token, so a phrase matches any substring.
-const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{Extended_Pictographic}ーｰ]`;
+const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{Extended_Pictographic}\u30FC\uFF70]`;
 const COMBINING_MARK = String.raw`[\p{M}\uFF9E\uFF9F]`;
 const WORD = String.raw`(?:[a-zA-Z0-9]|(?!${UNSPACED_CHARACTER})[\p{L}\p{N}\p{M}])+`;
 // Keeps C++ and C# distinct from C.
