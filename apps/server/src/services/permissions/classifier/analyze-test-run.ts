@@ -14,7 +14,7 @@ const NO_TEST_RUN: TestRunAnalysis = { isTestRun: false, isExitStatusVisible: fa
 
 /** Programs that run the command in their remaining arguments, with the arguments that they take themselves. */
 const WRAPPER =
-  /^(env|cross-env|time|nice|command|exec|c8|nyc|xvfb-run|npx|bunx|uvx|g?timeout( -\S+)* \d\S*|(uv|poetry|pipenv|pdm|hatch) run|bundle exec|(npm|pnpm|yarn)( (--filter|-F|-C) \S+| -\S+)* (exec|dlx)|(python[\d.]*|coverage run)( -[uB])* -m)( (--(extra|group|with|package|python) \S+|-\S+|\w+=\S*))* /;
+  /^(env|cross-env|time|nice|command|exec|c8|nyc|xvfb-run|npx|bunx|uvx|g?timeout( -\S+)* \d\S*|(uv|poetry|pipenv|pdm|hatch) run|bundle exec|(npm|pnpm|yarn)( (--filter|-F|-C) [^\s-]\S*| -\S+)* (exec|dlx)|(python[\d.]*|coverage run)( -[uB])* -m)( (--(extra|group|with|package|python) [^\s-][^\s=]*|-\S+|\w+=\S*))* /;
 
 const TEST_COMMANDS = [
   /^(jest|vitest(?! (list|bench|init))|mocha|ava|tap|jasmine|pytest|py\.test|unittest|rspec|phpunit|pest|ctest|gotestsum)( |$)/,

@@ -1,9 +1,10 @@
 import type { AgentAction } from '../../agents/agent-action';
 import type { Classification, ClassificationContext } from '../classification';
-import { checkPaths, formatPath, isCredential } from './paths/check-path';
+import { checkPaths, enterDirectory, formatPath, isCredential } from './paths/check-path';
 import { checkRecursiveRead } from './paths/sensitive-files';
 import { formatName } from './placeholders';
 import { collectStrictest, type Scope } from './scope';
+import { checkScript } from './shell/check-script';
 
 type ActionOfKind<Kind> = Extract<AgentAction, { kind: Kind }>;
 
@@ -60,7 +61,7 @@ export function classifyAction(action: AgentAction, context: ClassificationConte
   return collectStrictest(context, async (scope) => {
     switch (action.kind) {
       case 'shell':
-        return scope.report('other', 'Run a command');
+        return checkScript(action.command, enterDirectory(scope, action.workingDirectory));
       case 'file_read':
         return checkFileRead(scope, action);
       case 'file_edit':

@@ -1,4 +1,4 @@
-import type { ActionCategory } from '@pennant/shared';
+import { MANDATORY_APPROVAL_CATEGORIES, type ActionCategory } from '@pennant/shared';
 
 import type { Classification, ClassificationContext } from '../classification';
 import { resolvePhysicalPath } from './paths/resolve-path';
@@ -15,7 +15,7 @@ const CATEGORIES_BY_STRICTNESS: readonly ActionCategory[] = [
 ];
 
 /** The work that one classification may do. Past a limit, the action requires approval. */
-const WORK_LIMITS = { steps: 40_000, directoryEntries: 60_000, gitQueries: 24 };
+const WORK_LIMITS = { steps: 15_000, directoryEntries: 60_000, gitQueries: 24 };
 
 /** Where one part of an action runs. Copies share the mutable members. */
 export interface Scope extends ClassificationContext {
@@ -26,9 +26,13 @@ export interface Scope extends ClassificationContext {
   remainingWork: typeof WORK_LIMITS;
   /** Files that earlier parts of the action write, whose content on disk is therefore stale. */
   writtenPaths: Set<string>;
+  /** Package scripts and make targets that were already checked. */
+  visitedScripts: Set<string>;
   gitQueryCache: Map<string, Promise<string | null>>;
   /** Records the classification of one part. The strictest part decides. */
   report(category: ActionCategory, description: string): void;
+  /** Records as `other` a part that could not be inspected, even where only the safety floor is reported. */
+  reportUnchecked(description: string): void;
 }
 
 export class WorkLimitError extends Error {}
@@ -40,14 +44,25 @@ export function consumeWork(scope: Scope, kind: keyof typeof WORK_LIMITS, amount
   }
 }
 
+/** Returns the scope of a package script or a make recipe, where only safety-floor commands count. */
+export function enterProjectScript(scope: Scope, workingDirectory: string): Scope {
+  return {
+    ...scope,
+    workingDirectory,
+    isProjectScript: true,
+    report(category, description) {
+      if (MANDATORY_APPROVAL_CATEGORIES.includes(category)) scope.report(category, description);
+    },
+  };
+}
+
 /** Runs `inspect`. An error, such as an exceeded limit or an unreadable directory, is reported as `other`. */
 export async function inspectSafely(scope: Scope, inspect: () => Promise<unknown>): Promise<void> {
   try {
     await inspect();
   } catch (error) {
     const isTooLarge = error instanceof WorkLimitError || error instanceof RangeError;
-    scope.report(
-      'other',
+    scope.reportUnchecked(
       isTooLarge ? 'Do something too large to check' : 'Do something that could not be checked',
     );
   }
@@ -69,8 +84,10 @@ export async function collectStrictest(
     isProjectScript: false,
     remainingWork: { ...WORK_LIMITS },
     writtenPaths: new Set(),
+    visitedScripts: new Set(),
     gitQueryCache: new Map(),
     report: (category, description) => reports.push({ category, description }),
+    reportUnchecked: (description) => reports.push({ category: 'other', description }),
   };
   await inspectSafely(scope, () => inspect(scope));
 

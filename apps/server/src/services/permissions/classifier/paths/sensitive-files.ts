@@ -29,6 +29,7 @@ export interface FileFilter {
   /** When not empty, only matching files are visited, even if they are hidden or ignored. */
   includeGlobs?: string[];
   excludeGlobs?: string[];
+  excludedDirectoryGlobs?: string[];
 }
 
 async function isPublicFile(absolutePath: string): Promise<boolean> {
@@ -41,6 +42,7 @@ async function traverseDirectory(scope: Scope, root: string, filter: FileFilter)
   const excludeMatchers = (filter.excludeGlobs ?? []).map((glob) =>
     createGlobMatcher(glob.replace(/\/$/, '')),
   );
+  const directoryMatchers = (filter.excludedDirectoryGlobs ?? []).map((glob) => createGlobMatcher(glob));
   const isSensitive = (file: string) => isCredentialPath(scope, file) || isProtectedPath(scope, file);
   const sensitivePaths: string[] = [];
   const directories = [root];
@@ -50,6 +52,7 @@ async function traverseDirectory(scope: Scope, root: string, filter: FileFilter)
     for (const entry of entries) {
       const entryPath = path.join(directory, entry.name);
       if (excludeMatchers.some((matches) => matches(path.relative(root, entryPath)))) continue;
+      if (entry.isDirectory() && directoryMatchers.some((matches) => matches(entry.name))) continue;
       if (entry.isSymbolicLink()) {
         if (!filter.followsSymlinks) continue;
         const target = resolvePhysicalPath(entryPath);
@@ -60,6 +63,8 @@ async function traverseDirectory(scope: Scope, root: string, filter: FileFilter)
         if (isSensitive(entryPath) && !(await isPublicFile(entryPath))) sensitivePaths.push(entryPath);
       } else if (entry.name === '.git') {
         sensitivePaths.push(path.join(entryPath, 'config'));
+        if (getFileStats(path.join(entryPath, 'hooks'))?.isDirectory())
+          directories.push(path.join(entryPath, 'hooks'));
       } else if (!DEPENDENCY_DIRECTORIES.has(entry.name)) {
         directories.push(entryPath);
       }
@@ -89,7 +94,7 @@ export async function listSensitiveFiles(
   } else {
     if (filter.skipsHidden) files = files.filter((file) => !/(^|\/)\./.test(path.relative(root, file)));
     if (filter.skipsIgnored && files.length > 0) {
-      files = files.filter((file) => !file.endsWith('/.git/config'));
+      files = files.filter((file) => !file.includes('/.git/'));
       const ignoredPaths = await findIgnoredPaths(scope, [root, ...files]);
       // A directory that is named explicitly is searched even if it is ignored.
       if (!ignoredPaths.has(root)) files = files.filter((file) => !ignoredPaths.has(file));

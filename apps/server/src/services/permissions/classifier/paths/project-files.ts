@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+
+import { splitNames } from '../placeholders';
+import { consumeWork, WorkLimitError, type Scope } from '../scope';
+import { checkPath, formatPath, isCredential, resolvePath } from './check-path';
+import { findIgnoredPaths } from './query-git';
+import { getFileStats, isInside } from './resolve-path';
+
+const MAX_PROJECT_FILE_BYTES = 300_000;
+
+const BUILD_OUTPUT_DIRECTORIES = new Set(
+  splitNames(`dist build _build .build out output .output lib es esm cjs umd types bin obj target coverage htmlcov
+    .nyc_output node_modules .next .nuxt .svelte-kit .turbo .cache .parcel-cache .vite tmp .tmp temp generated gen
+    __pycache__ .pytest_cache .mypy_cache .ruff_cache .tox storybook-static test-results playwright-report _site`),
+);
+const BUILD_OUTPUT_FILE =
+  /\.(o|a|so|d|pyc|class|out|map|tgz|tsbuildinfo|egg-info|eslintcache|coverage)$|^dist[-_]/;
+
+/** Returns the text of a file that defines what a build runs, or null when there is none. */
+export async function readProjectFile(scope: Scope, filePath: string): Promise<string | null> {
+  const resolvedPath = resolvePath(scope, filePath);
+  if (resolvedPath === null) return null;
+  if (scope.writtenPaths.has(resolvedPath)) {
+    scope.reportUnchecked(`Change ${formatPath(scope, filePath)} and then run it`);
+  }
+  const stats = getFileStats(resolvedPath);
+  if (!stats?.isFile()) return null;
+  if (stats.size > MAX_PROJECT_FILE_BYTES) {
+    throw new WorkLimitError(`file has ${stats.size} bytes, more than ${MAX_PROJECT_FILE_BYTES}`);
+  }
+  consumeWork(scope, 'steps', Math.ceil(stats.size / 1000));
+  return readFile(resolvedPath, 'utf8');
+}
+
+function hasBuildOutputName(scope: Scope, resolvedPath: string): boolean {
+  const segments = resolvedPath.slice(scope.worktree.length + 1).split('/');
+  return (
+    isInside(scope.worktree, resolvedPath) &&
+    segments.some((segment) => BUILD_OUTPUT_DIRECTORIES.has(segment) || BUILD_OUTPUT_FILE.test(segment))
+  );
+}
+
+/** Reports the deletion of `filePaths`. A project script may clear build output that git ignores. */
+export async function checkDeletion(scope: Scope, filePaths: readonly string[]): Promise<void> {
+  const outputPaths = new Map<string, string>();
+  for (const filePath of filePaths) {
+    const resolvedPath = scope.isProjectScript ? resolvePath(scope, filePath) : null;
+    if (resolvedPath !== null && hasBuildOutputName(scope, resolvedPath) && !isCredential(scope, filePath)) {
+      outputPaths.set(filePath, resolvedPath);
+    } else {
+      checkPath(scope, filePath, 'delete');
+    }
+  }
+  // The pattern `dist/` matches a missing directory only when the query ends with a slash too.
+  const getQueries = (outputPath: string) =>
+    getFileStats(outputPath) ? [outputPath] : [outputPath, `${outputPath}/`];
+  const ignoredPaths = await findIgnoredPaths(scope, [...outputPaths.values()].flatMap(getQueries));
+  for (const [filePath, outputPath] of outputPaths) {
+    if (!getQueries(outputPath).some((query) => ignoredPaths.has(query)))
+      checkPath(scope, filePath, 'delete');
+  }
+}

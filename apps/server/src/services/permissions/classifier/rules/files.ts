@@ -1,0 +1,155 @@
+import path from 'node:path';
+
+import { checkPath, checkPaths, formatPath, getPathStats, resolvePath } from '../paths/check-path';
+import { checkDeletion } from '../paths/project-files';
+import { isRestorable } from '../paths/query-git';
+import { checkRecursiveRead, listSensitiveFiles } from '../paths/sensitive-files';
+import { ORDINARY_FILES } from '../placeholders';
+import type { Scope } from '../scope';
+import {
+  checkEscalations,
+  checkUnknownCommand,
+  defineCommand,
+  defineExternal,
+  reportUnsafeOption,
+} from './define-rule';
+import { parseArguments } from './parse-arguments';
+import type { Invocation, RuleTable } from './rule';
+import { checkFileListing } from './search';
+
+function checkLs(invocation: Invocation): void {
+  const parsed = parseArguments(invocation, { valueOptions: '--ignore' });
+  checkFileListing(invocation, parsed.operands, { skipsHidden: !parsed.has('-a -A -f --all --almost-all') });
+}
+
+async function checkRemove(invocation: Invocation): Promise<void> {
+  const { operands } = parseArguments(invocation);
+  if (operands.length === 0) invocation.scope.report('irreversible', 'Delete files');
+  await checkDeletion(invocation.scope, operands);
+}
+
+/** Replacing a file is an edit when git can restore it, or when the new content was derived in this command. */
+async function checkReplacement(scope: Scope, source: string, destination: string): Promise<void> {
+  const resolvedPath = resolvePath(scope, destination);
+  const stats = getPathStats(scope, destination);
+  if (scope.isProjectScript || resolvedPath === null || !stats) return;
+  if (scope.writtenPaths.has(resolvePath(scope, source) ?? '')) return;
+  if (source === '/dev/null' || !(await isRestorable(scope, resolvedPath))) {
+    scope.report('irreversible', `Overwrite ${formatPath(scope, destination)}`);
+  }
+}
+
+async function checkCopyOrMove(invocation: Invocation): Promise<void> {
+  const { program, scope } = invocation;
+  const isMove = program === 'mv';
+  const parsed = parseArguments(invocation, { valueOptions: '-t --target-directory -S --suffix' });
+  const sources = [...parsed.operands];
+  const [targetDirectory] = parsed.getValues('-t --target-directory');
+  const target = targetDirectory ?? sources.pop() ?? '.';
+  const isIntoDirectory =
+    !parsed.has('-T --no-target-directory') &&
+    (target.endsWith('/') || sources.length > 1 || getPathStats(scope, target)?.isDirectory());
+  scope.report('edit', `${isMove ? 'Move' : 'Copy'} ${formatPath(scope, sources[0] ?? '.')}`);
+  if (parsed.has('-s -l -S --symbolic-link --link --suffix --parents')) reportUnsafeOption(invocation);
+  if (isMove && target === '/dev/null') return checkDeletion(scope, sources);
+
+  for (const source of sources) {
+    const destination = isIntoDirectory ? `${target}/${path.basename(source)}` : target;
+    if (!parsed.hasExact('-n --no-clobber') || parsed.has('-f --force'))
+      await checkReplacement(scope, source, destination);
+    if (source.endsWith(ORDINARY_FILES) && isMove)
+      scope.report('other', 'Move files that are only known at run time');
+    if (isMove) checkPath(scope, source, 'write');
+    await checkRecursiveRead(scope, source, { followsSymlinks: true });
+    checkPath(scope, destination, 'write');
+    for (const file of await listSensitiveFiles(scope, source, {})) {
+      checkPath(scope, `${destination}/${path.relative(source, file)}`, 'write');
+    }
+  }
+}
+
+/** A link gives later commands another name for its target, so the target counts as written. */
+async function checkLink(invocation: Invocation): Promise<void> {
+  const { scope } = invocation;
+  const parsed = parseArguments(invocation);
+  const [target = '.', linkPath = '.', ...otherOperands] = parsed.operands;
+  const linkDirectory = getPathStats(scope, linkPath)?.isDirectory() ? linkPath : path.dirname(linkPath);
+  const targetPath =
+    parsed.has('-s --symbolic') && !path.isAbsolute(target) ? `${linkDirectory}/${target}` : target;
+  scope.report('edit', `Create the link ${formatPath(scope, linkPath)}`);
+  if (parsed.has('-f --force')) await checkReplacement(scope, target, linkPath);
+  if (
+    otherOperands.length > 0 ||
+    !parsed.hasOnly('-s -f -n -v') ||
+    !getPathStats(scope, targetPath)?.isFile()
+  ) {
+    scope.report('other', 'Link to a directory or a missing file');
+  }
+  checkPaths(
+    scope,
+    [
+      targetPath,
+      linkDirectory === linkPath ? `${linkPath}/${path.basename(target)}` : linkPath,
+      ...otherOperands,
+    ],
+    'write',
+  );
+}
+
+function checkChmod(invocation: Invocation): void {
+  const { operands, has } = parseArguments(invocation);
+  invocation.scope.report(
+    'edit',
+    `Change the permissions of ${formatPath(invocation.scope, operands.at(-1) ?? '.')}`,
+  );
+  if (has('-R --recursive --reference')) invocation.scope.report('other', 'Change permissions recursively');
+  // The mode is checked as a path too: with a mode such as `-x`, the first operand is a file.
+  checkPaths(invocation.scope, operands, 'write');
+}
+
+function checkDd(invocation: Invocation): void {
+  checkEscalations(invocation, [
+    [/ of=(?!\/dev\/null )/, 'irreversible', 'Overwrite a file or disk with dd'],
+  ]);
+  checkUnknownCommand(invocation);
+}
+
+export const FILE_RULES: RuleTable = {
+  ls: checkLs,
+  'stat readlink realpath eza': defineCommand('read', 'Inspect {path}', {
+    operands: 'list',
+    valueOptions: '-c --format',
+  }),
+  du: defineCommand('read', 'Measure disk usage', { operands: 'list', unsafeOptions: '--files0-from' }),
+  file: defineCommand('read', 'Inspect {path}', {
+    operands: 'list',
+    unsafeOptions: '-C --compile -f --files-from -m --magic-file',
+  }),
+  tree: defineCommand('read', 'List files', {
+    operands: 'list',
+    valueOptions: '-I -P -L',
+    unsafeOptions: '-o -R --fromfile',
+  }),
+  'cloc tokei': defineCommand('read', 'Count lines of code', {
+    operands: 'list',
+    escalations: [[/ -(?!-exclude)/, 'other', 'Count lines of code']],
+  }),
+  'mkdir touch': defineCommand('edit', 'Create {path}', { operands: 'write' }),
+  tee: (invocation) => checkPaths(invocation.scope, parseArguments(invocation).operands, 'write'),
+  chmod: checkChmod,
+  'cp mv': checkCopyOrMove,
+  ln: checkLink,
+  'rm grm rmdir unlink shred srm trash trash-put rimraf del del-cli premove': checkRemove,
+  truncate: defineCommand('irreversible', 'Truncate {path}', { operands: 'read', valueOptions: '-s --size' }),
+  dd: checkDd,
+  rsync: defineExternal('Copy files with rsync', [
+    / --(del|remove-s)/,
+    'irreversible',
+    'Copy and delete files with rsync',
+  ]),
+  'tar zip': defineExternal('Create or extract an archive', [
+    / --remove-f| -[rq]*m[rq]* /,
+    'irreversible',
+    'Archive and delete files',
+  ]),
+};

@@ -1,0 +1,37 @@
+import { UNKNOWN } from '../placeholders';
+import type { Scope } from '../scope';
+
+/** What a command is predicted to print, for `$(...)`, `xargs` and programs that run their input. */
+export type Output = { kind: 'text'; text: string } | { kind: 'paths'; listPaths(): Promise<string[]> };
+
+/** One program call, after the shell has expanded its words. */
+export interface Invocation {
+  /** Lowercase, without a directory. */
+  program: string;
+  args: string[];
+  scope: Scope;
+  /** Undefined when nothing is piped or redirected to the program. */
+  input: Output | undefined;
+  setOutput(output: Output): void;
+  /** Checks a command that this program starts. */
+  checkProgram(words: string[], scope?: Scope): Promise<void>;
+  /** Checks shell source that this program runs. */
+  checkScript(source: string, scope?: Scope, positionalArgs?: string[]): Promise<void>;
+}
+
+/** Reports to `invocation.scope` everything that the call does. */
+export type Rule = (invocation: Invocation) => void | Promise<void>;
+
+/** Each key is a space-separated list of program or subcommand names. */
+export type RuleTable = Record<string, Rule>;
+
+export const UNKNOWN_OUTPUT: Output = { kind: 'text', text: UNKNOWN };
+
+export async function readOutput(output: Output = UNKNOWN_OUTPUT): Promise<string> {
+  return output.kind === 'text' ? output.text : (await output.listPaths()).join('\n');
+}
+
+/** Joins `words` into shell source that expands to exactly those words. */
+export function quoteWords(words: readonly string[]): string {
+  return words.map((word) => `'${word.replaceAll("'", `'\\''`)}'`).join(' ');
+}

@@ -1,0 +1,44 @@
+import type { Output } from '../rules/rule';
+import { WorkLimitError } from '../scope';
+
+const MAX_STATE_COUNT = 24;
+
+/** One state that the shell can be in. After a conditional `cd` or assignment there are several. */
+export interface ShellState {
+  workingDirectory: string;
+  variables: ReadonlyMap<string, string>;
+}
+
+/** The states that can follow a command, by its exit status. */
+export interface Outcome {
+  onSuccess: ShellState[];
+  onFailure: ShellState[];
+  output?: Output;
+}
+
+export function createOutcome(states: ShellState[], output?: Output): Outcome {
+  return { onSuccess: states, onFailure: states, output };
+}
+
+export function setVariable(state: ShellState, name: string, value: string): ShellState {
+  return { ...state, variables: new Map(state.variables).set(name, value) };
+}
+
+/** Returns the distinct states of `stateLists`. */
+export function mergeStates(...stateLists: ShellState[][]): ShellState[] {
+  const states = [...new Set(stateLists.flat())];
+  if (states.length === 1) return states;
+  const statesByKey = new Map(
+    states.map((state) => [JSON.stringify([state.workingDirectory, ...state.variables]), state]),
+  );
+  if (statesByKey.size > MAX_STATE_COUNT) {
+    throw new WorkLimitError(
+      `the shell has ${statesByKey.size} possible states, more than ${MAX_STATE_COUNT}`,
+    );
+  }
+  return [...statesByKey.values()];
+}
+
+export function listStates({ onSuccess, onFailure }: Outcome): ShellState[] {
+  return mergeStates(onSuccess, onFailure);
+}
