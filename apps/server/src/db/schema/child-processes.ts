@@ -5,6 +5,6 @@ export const childProcesses = sqliteTable('child_processes', {
   pid: integer('pid').primaryKey(),
   /** The processes of one owner are terminated together. */
   ownerId: text('owner_id').notNull(),
-  /** Distinguishes the process from a later one with the same pid. Null until the first scan. */
+  /** Distinguishes the process from a later one with the same pid. Null if it exited at once. */
   startTime: text('start_time'),
 });

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 
 import type { Database } from '../../db/database';
 import { childProcesses } from '../../db/schema/child-processes';
-import { findProcessTree, readProcessTable } from './process-table';
+import { findProcessTree, readProcess, readProcessTable } from './process-table';
 
 const ORPHAN_OWNER_ID = 'orphans';
 const SCAN_INTERVAL_MS = 2000;
@@ -27,6 +27,7 @@ export class ProcessRegistry {
   private processes: TrackedProcess[] = [];
   private storedProcesses: TrackedProcess[];
   private scanTimer: NodeJS.Timeout | undefined;
+  private queuedScan: Promise<void> | undefined;
   private readonly runExclusively = pLimit(1);
 
   constructor(
@@ -36,26 +37,27 @@ export class ProcessRegistry {
     this.storedProcesses = database.select().from(childProcesses).all();
   }
 
-  /** `pid` must lead its own process group. */
+  /** Stores the process before it returns, and never throws. `pid` must lead its own process group. */
   trackProcess(ownerId: string, pid: number): void {
-    void this.runExclusively(() => this.processes.push({ pid, ownerId, startTime: null }));
-    void this.scanProcesses();
+    this.processes.push({ pid, ownerId, startTime: readProcess(pid)?.startTime ?? null });
+    this.saveProcesses();
+    this.scheduleScan();
   }
 
   /** Records new descendants and forgets exited processes. Never rejects. */
   scanProcesses(): Promise<void> {
-    return this.runExclusively(async () => {
-      try {
-        await this.updateProcesses();
-        this.saveProcesses();
-      } catch (error) {
-        this.logger.error({ err: error }, 'scanning child processes failed');
-      }
+    // Callers share a scan that has not started, so that a burst of calls costs two scans at most.
+    this.queuedScan ??= this.runExclusively(async () => {
+      this.queuedScan = undefined;
+      await this.updateProcesses().catch((error: unknown) =>
+        this.logger.error({ err: error }, 'scanning child processes failed'),
+      );
+      this.saveProcesses();
       clearTimeout(this.scanTimer);
-      if (this.processes.length > 0) {
-        this.scanTimer = setTimeout(() => void this.scanProcesses(), SCAN_INTERVAL_MS).unref();
-      }
+      this.scanTimer = undefined;
+      this.scheduleScan();
     });
+    return this.queuedScan;
   }
 
   /** Resolves once every process of the owner, or of all owners without `ownerId`, has exited. */
@@ -81,30 +83,31 @@ export class ProcessRegistry {
 
   /** Ends the processes that an earlier server process left behind. Call it once, before `trackProcess`. */
   async terminateOrphans(): Promise<void> {
-    if (this.storedProcesses.length === 0) {
-      return;
-    }
-    await this.runExclusively(async () => {
-      const table = await readProcessTable();
-      // Any time may have passed, so a pid counts only when its start time matches too.
-      this.processes = this.storedProcesses
-        .filter(({ pid, startTime }) =>
-          table.some((entry) => entry.pid === pid && entry.startTime === startTime),
-        )
-        .map((orphan) => ({ ...orphan, ownerId: ORPHAN_OWNER_ID }));
-    });
+    // Any time may have passed, so a pid counts only when its start time matches too.
+    this.processes = this.storedProcesses
+      .filter(({ pid, startTime }) => readProcess(pid)?.startTime === startTime)
+      .map((orphan) => ({ ...orphan, ownerId: ORPHAN_OWNER_ID }));
     await this.terminateProcesses(ORPHAN_OWNER_ID);
   }
 
+  private scheduleScan(): void {
+    if (this.processes.length > 0) {
+      this.scanTimer ??= setTimeout(() => void this.scanProcesses(), SCAN_INTERVAL_MS).unref();
+    }
+  }
+
   private async updateProcesses(): Promise<void> {
-    if (this.processes.length === 0) {
+    const scannedCount = this.processes.length;
+    if (scannedCount === 0) {
       return;
     }
     const table = await readProcessTable();
+    // The table can lack a process that was tracked while it was read.
+    const newProcesses = this.processes.splice(scannedCount);
     const startTimeByPid = new Map(table.map(({ pid, startTime }) => [pid, startTime]));
     // A process that exited since the last scan stays a root, because its group can outlive it.
     const roots = this.processes.filter(
-      ({ pid, startTime }) => startTime === null || (startTimeByPid.get(pid) ?? startTime) === startTime,
+      ({ pid, startTime }) => (startTimeByPid.get(pid) ?? startTime) === startTime,
     );
     const ownerIds = new Set(roots.map(({ ownerId }) => ownerId));
     this.processes = [...ownerIds].flatMap((ownerId) => {
@@ -113,19 +116,24 @@ export class ProcessRegistry {
         .filter(({ pid }) => pid !== process.pid)
         .map(({ pid, startTime }) => ({ pid, ownerId, startTime }));
     });
+    this.processes.push(...newProcesses);
   }
 
   private saveProcesses(): void {
     if (isDeepStrictEqual(this.processes, this.storedProcesses)) {
       return;
     }
-    this.database.transaction((transaction) => {
-      transaction.delete(childProcesses).run();
-      if (this.processes.length > 0) {
-        transaction.insert(childProcesses).values(this.processes).onConflictDoNothing().run();
-      }
-    });
-    this.storedProcesses = [...this.processes];
+    try {
+      this.database.transaction((transaction) => {
+        transaction.delete(childProcesses).run();
+        if (this.processes.length > 0) {
+          transaction.insert(childProcesses).values(this.processes).onConflictDoNothing().run();
+        }
+      });
+      this.storedProcesses = [...this.processes];
+    } catch (error) {
+      this.logger.error({ err: error }, 'storing child processes failed');
+    }
   }
 
   private sendSignal(pid: number, signal: NodeJS.Signals): void {

@@ -1,5 +1,6 @@
-import { execFile } from 'node:child_process';
-import { readdir, readFile } from 'node:fs/promises';
+import { execFile, spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 export interface ProcessEntry {
@@ -12,47 +13,67 @@ export interface ProcessEntry {
 
 /** Indexes of the fields that follow the command name in `/proc/PID/stat`. See proc(5). */
 const STAT_FIELD = { state: 0, parentPid: 1, processGroupId: 2, startTicks: 19 };
+/** A scan yields to the event loop after this many files. */
+const STAT_BATCH_SIZE = 32;
+const PS_FORMAT_ARGUMENTS = ['-o', 'pid=,ppid=,pgid=,lstart='];
+const PS_OPTIONS = { env: { LC_ALL: 'C', TZ: 'UTC' }, encoding: 'utf8' } as const;
+
+let bootId: string | undefined;
 
 /** Reads procfs because minimal images have no `ps`, and its start times shift when the clock is set. */
+function readLinuxProcess(pid: number): ProcessEntry | undefined {
+  bootId ??= readFileSync('/proc/sys/kernel/random/boot_id', 'utf8').trim();
+  let stat: string;
+  try {
+    stat = readFileSync(`/proc/${pid}/stat`, 'utf8');
+  } catch {
+    // The process has exited.
+    return undefined;
+  }
+  const fields = stat.slice(stat.lastIndexOf(') ') + 2).split(' ');
+  const entry = {
+    pid,
+    parentPid: Number(fields[STAT_FIELD.parentPid]),
+    processGroupId: Number(fields[STAT_FIELD.processGroupId]),
+    startTime: `${bootId}:${fields[STAT_FIELD.startTicks]}`,
+  };
+  return fields[STAT_FIELD.state] === 'Z' ? undefined : entry;
+}
+
 async function readLinuxProcesses(): Promise<ProcessEntry[]> {
-  const bootId = (await readFile('/proc/sys/kernel/random/boot_id', 'utf8')).trim();
+  const pids = readdirSync('/proc').map(Number).filter(Number.isInteger);
   const entries: ProcessEntry[] = [];
-  for (const name of (await readdir('/proc')).filter((entryName) => /^\d+$/.test(entryName))) {
-    // The process can exit between the listing and this read.
-    const stat = await readFile(`/proc/${name}/stat`, 'utf8').catch(() => '');
-    const fields = stat.slice(stat.lastIndexOf(') ') + 2).split(' ');
-    if (stat && fields[STAT_FIELD.state] !== 'Z') {
-      entries.push({
-        pid: Number(name),
-        parentPid: Number(fields[STAT_FIELD.parentPid]),
-        processGroupId: Number(fields[STAT_FIELD.processGroupId]),
-        startTime: `${bootId}:${fields[STAT_FIELD.startTicks]}`,
-      });
-    }
+  while (pids.length > 0) {
+    entries.push(...pids.splice(0, STAT_BATCH_SIZE).flatMap((pid) => readLinuxProcess(pid) ?? []));
+    await setImmediate();
   }
   return entries;
 }
 
-async function readMacProcesses(): Promise<ProcessEntry[]> {
-  const { stdout } = await promisify(execFile)('/bin/ps', ['-A', '-o', 'pid=,ppid=,pgid=,lstart='], {
-    env: { LC_ALL: 'C', TZ: 'UTC' },
-  });
-  return stdout
-    .trim()
-    .split('\n')
-    .map((line) => {
-      const [pid, parentPid, processGroupId, ...dateFields] = line.trim().split(/\s+/);
-      return {
-        pid: Number(pid),
-        parentPid: Number(parentPid),
-        processGroupId: Number(processGroupId),
-        startTime: dateFields.join(' '),
-      };
-    });
+function parsePsOutput(output: string): ProcessEntry[] {
+  return [...output.matchAll(/^ *(\d+) +(\d+) +(\d+) +(.*\S)/gm)].map(
+    ([, pid, parentPid, processGroupId, startTime = '']) => ({
+      pid: Number(pid),
+      parentPid: Number(parentPid),
+      processGroupId: Number(processGroupId),
+      startTime,
+    }),
+  );
 }
 
-export function readProcessTable(): Promise<ProcessEntry[]> {
-  return process.platform === 'linux' ? readLinuxProcesses() : readMacProcesses();
+/** Returns undefined when no process has `pid`. */
+export function readProcess(pid: number): ProcessEntry | undefined {
+  return process.platform === 'linux'
+    ? readLinuxProcess(pid)
+    : parsePsOutput(spawnSync('/bin/ps', ['-p', `${pid}`, ...PS_FORMAT_ARGUMENTS], PS_OPTIONS).stdout)[0];
+}
+
+export async function readProcessTable(): Promise<ProcessEntry[]> {
+  return process.platform === 'linux'
+    ? readLinuxProcesses()
+    : parsePsOutput(
+        (await promisify(execFile)('/bin/ps', ['-A', ...PS_FORMAT_ARGUMENTS], PS_OPTIONS)).stdout,
+      );
 }
 
 /** Returns the running processes in `rootPids`, their descendants, and the members of groups that they lead. */

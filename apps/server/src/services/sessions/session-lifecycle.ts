@@ -1,5 +1,3 @@
-import { hostname } from 'node:os';
-
 import type { SystemPayload } from '@pennant/shared';
 
 import type { TurnOutcome } from '../agents/agent-event';
@@ -11,6 +9,7 @@ import type { MessageQueue } from './message-queue';
 import type { SessionStore } from './session-store';
 
 interface SessionLifecycleDependencies {
+  machineName: string;
   publisher: ChangePublisher;
   sessions: SessionStore;
   transcripts: TranscriptStore;
@@ -36,7 +35,7 @@ export class SessionLifecycle {
     const { publisher, sessions, transcripts, messageQueue } = this.dependencies;
     if (outcome.status === 'failed') {
       const { code, message } = outcome;
-      return this.endSession(sessionId, 'failed', { code, detail: hostname(), message });
+      return this.endSession(sessionId, 'failed', { code, detail: this.dependencies.machineName, message });
     }
     publisher.runTransaction(() => {
       this.expireRequests(sessionId);
