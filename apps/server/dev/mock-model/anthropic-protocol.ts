@@ -73,7 +73,9 @@ function parseRequest(body: unknown): MockRequest {
       if (block.type === 'tool_result') request.toolOutputs.push(getText(block.content));
       if (text.includes('Plan mode is active')) request.isPlanMode = true;
       if (text.includes('Exited Plan Mode')) request.isPlanMode = false;
-      if (role === 'user' && text && !INJECTED_TEXT_PATTERN.test(text)) addPrompt(request, text);
+      if (role !== 'user' || !text) continue;
+      if (INJECTED_TEXT_PATTERN.test(text)) request.injectedTexts.push(text);
+      else addPrompt(request, text);
     }
   }
   return request;

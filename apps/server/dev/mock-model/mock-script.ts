@@ -49,6 +49,8 @@ export interface MockRequest {
   workingDirectory: string;
   /** The user's messages, oldest first. */
   prompts: string[];
+  /** Text that the agent or the server added to the conversation as the user. */
+  injectedTexts: string[];
   /** How many responses the model has given since the last prompt. */
   responseIndex: number;
   /** The tool outputs since the last prompt, oldest first. */
@@ -84,6 +86,7 @@ export function createEmptyRequest(agentType: AgentType, model: string): MockReq
     instructions: '',
     workingDirectory: '',
     prompts: [],
+    injectedTexts: [],
     responseIndex: 0,
     toolOutputs: [],
     imageCount: 0,

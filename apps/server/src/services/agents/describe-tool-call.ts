@@ -60,6 +60,16 @@ export function describeTodoList(toolName: string, items: TodoItem[]): ToolCallD
   };
 }
 
+export function describeQuestions(toolName: string, questions: string[]): ToolCallDescription {
+  return { toolName, toolKind: 'question', target: questions[0] ?? '', text: questions.join('\n') };
+}
+
+/** The target is the plan's heading. */
+export function describePlan(toolName: string, plan: string): ToolCallDescription {
+  const [heading = ''] = plan.trimStart().split('\n', 1);
+  return { toolName, toolKind: 'plan', target: heading.replace(/^#+/, ''), text: plan };
+}
+
 export function createToolCallDraft(
   toolCallId: string,
   { toolName, toolKind, target, text, diffs }: ToolCallDescription,

@@ -1,5 +1,5 @@
 import type { AgentAction } from './agent-action';
-import type { ActionAuthorization, AgentSink } from './agent-adapter';
+import type { ActionAuthorization, AgentQuestion, AgentSink } from './agent-adapter';
 
 export const PLAN_MODE_DENIAL: ActionAuthorization = {
   isAllowed: false,
@@ -20,5 +20,19 @@ export async function requestAuthorization(
     return await sink.authorizeAction(action, signal);
   } catch (error) {
     return { isAllowed: false, message: `The approval check failed, so the action did not run: ${error}` };
+  }
+}
+
+/** Asks `sink` for answers. A failure of the sink leaves the questions unanswered. */
+export async function requestAnswers(
+  sink: AgentSink,
+  questions: AgentQuestion[],
+  signal: AbortSignal,
+): Promise<string[] | null> {
+  try {
+    signal.throwIfAborted();
+    return await sink.askQuestions(questions, signal);
+  } catch {
+    return null;
   }
 }

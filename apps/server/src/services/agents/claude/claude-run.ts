@@ -17,10 +17,10 @@ import type { AgentMessage, AgentRun, AgentRunOptions, AgentSink } from '../agen
 import type { AgentEvent, TurnOutcome } from '../agent-event';
 import { AgentProcess } from '../agent-process';
 import type { AgentTool } from '../agent-tool';
+import { readTextFile } from '../read-text-file';
 import { convertCommands, convertPlanUsage } from './convert-metadata';
-import { readTextFile } from './create-edit-diff';
 import { ClaudeMessageHandler } from './message-handler';
-import { ClaudePermissionHandler } from './permission-handler';
+import { ClaudePermissionHandler, SHELL_INSTRUCTIONS } from './permission-handler';
 import { SubagentUsageReader } from './subagent-usage-reader';
 import { SERVER_TOOL_NAMESPACE } from './tool-use';
 import { ClaudeTranscriptMapper } from './transcript-mapper';
@@ -82,7 +82,11 @@ export class ClaudeRun implements AgentRun {
         model: options.model,
         resume: options.conversationId ?? undefined,
         permissionMode: options.planMode ? 'plan' : 'default',
-        systemPrompt: { type: 'preset', preset: 'claude_code', append: options.instructions },
+        systemPrompt: {
+          type: 'preset',
+          preset: 'claude_code',
+          append: `${options.instructions}\n\n${SHELL_INSTRUCTIONS}`,
+        },
         settingSources: ['user', 'project', 'local'],
         mcpServers: { [SERVER_TOOL_NAMESPACE]: createToolServer(options.tools) },
         includePartialMessages: true,

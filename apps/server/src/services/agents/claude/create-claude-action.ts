@@ -23,7 +23,7 @@ const CONVERSATION_TOOL_NAMES = new Set([
 ]);
 
 export interface ActionContext extends DiffContext {
-  /** The `cwd` of the hook input, which follows the shell's `cd`. */
+  /** The `cwd` of the hook input, where a command would start. */
   currentDirectory: string;
   /** Where Claude Code keeps the plan that it drafts in plan mode. */
   plansDirectory: string;

@@ -1,4 +1,3 @@
-import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import type { FileDiff } from '@pennant/shared';
@@ -7,21 +6,10 @@ import { compareFileContents } from '../create-file-diff';
 import { getDisplayPath } from '../describe-tool-call';
 import { getFilePath, getString, type ClaudeToolUse } from './tool-use';
 
-const MAX_FILE_BYTES = 2 * 1024 * 1024;
-
 export interface DiffContext {
   worktree: string;
   /** Returns the current content of the file at an absolute path, or null when it is unavailable. */
   readFile(filePath: string): string | null;
-}
-
-export function readTextFile(filePath: string): string | null {
-  try {
-    const stats = statSync(filePath);
-    return stats.isFile() && stats.size <= MAX_FILE_BYTES ? readFileSync(filePath, 'utf8') : null;
-  } catch {
-    return null;
-  }
 }
 
 /** Returns the change that an Edit, Write or NotebookEdit call makes. */

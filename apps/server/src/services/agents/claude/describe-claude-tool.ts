@@ -2,6 +2,8 @@ import type { ToolKind } from '@pennant/shared';
 
 import {
   describeGenericTool,
+  describePlan,
+  describeQuestions,
   describeServerTool,
   describeTodoList,
   formatToolInput,
@@ -56,13 +58,11 @@ export function describeClaudeTool(toolUse: ClaudeToolUse, context: DiffContext)
       return describe('todo', getString(input, 'subject') || getString(input, 'status').replace('_', ' '));
     case 'AskUserQuestion': {
       const questions = getObjects(input, 'questions').map((question) => getString(question, 'question'));
-      return describe('question', questions[0] ?? '', questions.join('\n'));
+      return describeQuestions(name, questions);
     }
     case 'EnterPlanMode':
-    case 'ExitPlanMode': {
-      const plan = getString(input, 'plan');
-      return describe('plan', plan.split('\n', 1).join('').replace(/^#+/, ''), plan);
-    }
+    case 'ExitPlanMode':
+      return describePlan(name, getString(input, 'plan'));
     default:
       return describeGenericTool(name, input);
   }

@@ -6,11 +6,13 @@ import type {
   HookCallback,
   Options,
   PermissionResult,
+  Settings,
 } from '@anthropic-ai/claude-agent-sdk/core';
 
 import type { ActionAuthorization, AgentSink } from '../agent-adapter';
 import {
   PLAN_MODE_DENIAL,
+  requestAnswers,
   requestAuthorization,
   UNANSWERED_QUESTION_MESSAGE,
 } from '../request-authorization';
@@ -21,6 +23,19 @@ import type { ClaudeToolUse } from './tool-use';
 
 /** A hook waits for the user. This is close to the longest timer that Node supports, 24 days. */
 const HOOK_TIMEOUT_SECONDS = 2_000_000;
+
+/** Settings that outrank the user's and the repository's. */
+const ENFORCED_SETTINGS: Settings = {
+  env: {
+    // Minimal mode runs no hooks.
+    CLAUDE_CODE_SIMPLE: '0',
+    // A `cd` that persisted would move the parallel commands that were authorized for another directory.
+    CLAUDE_BASH_MAINTAIN_PROJECT_WORKING_DIR: '1',
+  },
+};
+
+export const SHELL_INSTRUCTIONS =
+  'Every Bash command starts in the working directory: `cd` does not persist.';
 
 /**
  * Sends every tool call to the sink. The decision is made in the PreToolUse hook, because a denial there
@@ -36,7 +51,7 @@ export class ClaudePermissionHandler {
     private readonly subagentUsageReader: SubagentUsageReader,
   ) {}
 
-  createQueryOptions(): Pick<Options, 'hooks' | 'canUseTool'> {
+  createQueryOptions(): Pick<Options, 'hooks' | 'canUseTool' | 'settings'> {
     const blockingMatcher = {
       hooks: [this.handleToolHook],
       onFailure: 'block' as const,
@@ -44,6 +59,7 @@ export class ClaudePermissionHandler {
     };
     const observingMatcher = { hooks: [this.handleLifecycleHook] };
     return {
+      settings: ENFORCED_SETTINGS,
       canUseTool: this.handlePermissionPrompt,
       hooks: {
         PreToolUse: [blockingMatcher],
@@ -112,7 +128,7 @@ export class ClaudePermissionHandler {
   }
 
   private async askQuestions(input: Record<string, unknown>, signal: AbortSignal): Promise<PermissionResult> {
-    const answers = await this.sink.askQuestions(parseQuestions(input), signal);
+    const answers = await requestAnswers(this.sink, parseQuestions(input), signal);
     if (!answers) return { behavior: 'deny', message: UNANSWERED_QUESTION_MESSAGE };
     return { behavior: 'allow', updatedInput: addAnswers(input, answers) };
   }

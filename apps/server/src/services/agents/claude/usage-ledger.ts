@@ -31,8 +31,8 @@ export function toModelUsage(model: string, usage: MessageUsage): ModelUsage {
  */
 export class UsageLedger {
   private readonly usageByMessageId = new Map<string, ModelUsage>();
-  /** The totals that a resumed conversation started with, and the remainders reported since. */
-  private accountedUsage: ModelUsage[] = [];
+  /** The totals that a resumed conversation started with, and the remainders reported since. Null when unknown. */
+  private accountedUsage: ModelUsage[] | null = null;
 
   constructor(private readonly emit: (event: AgentEvent) => void) {}
 
@@ -56,6 +56,8 @@ export class UsageLedger {
   }
 
   reconcile(claudeTotals: Record<string, ClaudeModelTotals>): void {
+    if (!this.accountedUsage) return this.setBaseline(claudeTotals);
+
     const totals = convertTotals(claudeTotals);
     for (const model of new Set(totals.map((total) => total.model))) {
       const accounted = [...this.accountedUsage, ...this.usageByMessageId.values()];
