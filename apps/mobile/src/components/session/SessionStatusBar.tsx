@@ -10,24 +10,28 @@ import { SessionStatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
 const MIN_WIDTH_FOR_CONTEXT_LABEL = 380;
+const MAX_DETAILS_LENGTH_FOR_CONTEXT_LABEL = 20;
 
 export function SessionStatusBar({ session }: { session: Session }) {
   const { t } = useTranslation('session');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const modes = [
+  const details = [
+    t('spend', { modelName: session.modelName, spend: formatUsd(session.spendUsd) }),
     session.gateEnabled && t('gateOn'),
     session.launchSource === 'external' && t('fromTerminal'),
-  ].filter(Boolean);
-  const hasContextLabel = modes.length === 0 && width / fontScale >= MIN_WIDTH_FOR_CONTEXT_LABEL;
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const hasContextLabel =
+    details.length <= MAX_DETAILS_LENGTH_FOR_CONTEXT_LABEL &&
+    width / fontScale >= MIN_WIDTH_FOR_CONTEXT_LABEL;
 
   return (
     <View style={styles.bar}>
       <SessionStatusChip status={session.status} />
       <Text variant="secondary" color="textTertiary" style={styles.details}>
-        {[t('spend', { modelName: session.modelName, spend: formatUsd(session.spendUsd) }), ...modes].join(
-          ' · ',
-        )}
+        {details}
       </Text>
       {hasContextLabel && (
         <Text aria-hidden variant="secondary" color="textTertiary">

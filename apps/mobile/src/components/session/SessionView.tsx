@@ -9,6 +9,7 @@ import { useServer } from '../../hooks/use-servers';
 import { useSession } from '../../hooks/use-session';
 import { useTranscript } from '../../hooks/use-transcript';
 import { getErrorMessage } from '../../services/error-message';
+import { getBaseName } from '../../services/path-name';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { Composer } from '../composer/Composer';
 import { CompactHeader } from '../layout/CompactHeader';
@@ -69,14 +70,13 @@ export function SessionView({ serverId, sessionId, requestId, onClose }: Session
   }
 
   const sessionProps = { serverId, session, machineName };
-  const repoName = session.repo.split('/').pop();
   return (
     <Screen
       header={
         <>
           <CompactHeader
             title={session.title}
-            subtitle={[machineName, repoName, session.branch].filter(Boolean).join(' · ')}
+            subtitle={[machineName, getBaseName(session.repo), session.branch].filter(Boolean).join(' · ')}
             actions={<SessionMenu {...sessionProps} onArchived={onClose ?? navigation.goBack} />}
           />
           {!isKeyboardVisible && <SessionStatusBar session={session} />}
@@ -122,6 +122,6 @@ export function SessionView({ serverId, sessionId, requestId, onClose }: Session
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.contentWidth },
-  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.xs },
   transcript: { flex: 1, overflow: 'hidden' },
 });

@@ -52,18 +52,20 @@ export function ExpandableChip({
     <View style={styles.chip}>
       <Touchable aria-expanded={isExpanded} onPress={toggleExpansion} style={styles.header}>
         <Icon icon={icon} size={16} color="textSecondary" />
-        <Text variant="secondaryStrong" numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
-        <Text
-          variant="code"
-          color="textSecondary"
-          numberOfLines={1}
-          ellipsizeMode={isPath ? 'head' : 'tail'}
-          style={styles.target}
-        >
-          {target.slice(0, MAX_TARGET_LENGTH)}
-        </Text>
+        <View style={styles.text}>
+          <Text variant="secondaryStrong" numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+          <Text
+            variant="code"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode={isPath ? 'head' : 'tail'}
+            style={styles.target}
+          >
+            {target.slice(0, MAX_TARGET_LENGTH)}
+          </Text>
+        </View>
         {trailing}
         <Animated.View style={chevronStyle}>
           <Icon icon={ChevronDown} size={16} color="textSecondary" />
@@ -89,7 +91,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
   },
-  label: { maxWidth: '50%' },
+  text: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  label: { flexShrink: 1 },
   target: { flex: 1 },
   body: { borderTopWidth: SIZES.hairline, borderTopColor: colors.divider },
 }));

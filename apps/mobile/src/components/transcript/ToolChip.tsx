@@ -22,6 +22,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDuration } from '../../locales/format';
+import { getBaseName } from '../../services/path-name';
 import { sumLineCounts } from '../diff/diff-rows';
 import { LineCounts } from '../diff/LineCounts';
 import { Icon } from '../ui/Icon';
@@ -100,9 +101,7 @@ export function ToolChip({ row, children }: { row: ToolRow; children?: ReactNode
       icon={ICON_BY_TOOL_KIND[payload.toolKind]}
       label={isMerged ? t('tool.readFiles', { count: toolCalls.length }) : kindLabel}
       target={
-        isMerged
-          ? toolCalls.map(({ call }) => call.payload.target.split('/').pop()).join(', ')
-          : payload.target
+        isMerged ? toolCalls.map(({ call }) => getBaseName(call.payload.target)).join(', ') : payload.target
       }
       isPath={!isMerged && (payload.toolKind === 'read' || payload.toolKind === 'edit')}
       trailing={<ToolSummary toolCalls={toolCalls} />}

@@ -1,0 +1,162 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createSessionServer, pressButton } from '../../../test/support/render-session';
+
+const QUEUED_MESSAGE = {
+  id: 'message-1',
+  text: 'Add a test',
+  attachments: [],
+  createdAt: '2027-01-10T09:00:00.000Z',
+};
+
+function createMessageServer(sessionOverrides = {}) {
+  const context = createSessionServer(sessionOverrides);
+  context.server.handle('sendMessage', () => QUEUED_MESSAGE);
+  context.server.handle('runShellCommand', () => ({}));
+  return context;
+}
+
+function typeMessage(text) {
+  fireEvent.changeText(screen.getByLabelText('Follow-up'), text);
+}
+
+function waitForMessageText(expectedText) {
+  return waitFor(() => expect(screen.getByLabelText('Follow-up')).toHaveDisplayValue(expectedText));
+}
+
+test('clears the draft once the server has stored the follow-up', async () => {
+  const { server, renderSession } = createMessageServer();
+  await renderSession();
+
+  typeMessage('Add a test');
+  await pressButton('Send');
+
+  await waitForMessageText('');
+  expect(server.getRequests('sendMessage')[0].body.text).toBe('Add a test');
+});
+
+test('keeps text typed while the follow-up is in flight', async () => {
+  const { server, renderSession } = createMessageServer();
+  let resolveResponse;
+  server.handle('sendMessage', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await renderSession();
+  typeMessage('Add a test');
+  await pressButton('Send');
+
+  typeMessage('Add a test and docs');
+  resolveResponse(QUEUED_MESSAGE);
+
+  await waitForMessageText('and docs');
+});
+
+test('retries a failed follow-up with the same idempotency key', async () => {
+  const { server, renderSession } = createMessageServer();
+  await renderSession();
+  server.availability = 'refused';
+  typeMessage('Add a test');
+  await pressButton('Send');
+  await screen.findByText('Not sent. ');
+
+  server.availability = 'online';
+  await pressButton('Send');
+
+  await waitForMessageText('');
+  const keys = server.getRequests('sendMessage').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('restores the draft after a restart', async () => {
+  const { renderSession } = createMessageServer();
+  const { platformAdapters, unmount } = await renderSession();
+  typeMessage('Half a thought');
+  unmount();
+
+  await renderSession({ platformAdapters });
+
+  expect(screen.getByLabelText('Follow-up')).toHaveDisplayValue('Half a thought');
+});
+
+test('refuses a follow-up past the limit without cutting it', async () => {
+  await createMessageServer().renderSession();
+
+  typeMessage('a'.repeat(20_001));
+
+  expect(screen.getByText('20,001 characters. The limit is 20,000.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('runs a shell command only after the confirm step', async () => {
+  const { server, renderSession } = createMessageServer();
+  await renderSession();
+  await pressButton('Shell mode');
+  fireEvent.changeText(screen.getByLabelText('Shell command'), 'git log --grep "fix"');
+
+  await pressButton('Run command');
+  expect(server.getRequests('runShellCommand')).toEqual([]);
+  await pressButton('Run');
+
+  await waitFor(() =>
+    expect(server.getRequests('runShellCommand')).toMatchObject([
+      { body: { command: 'git log --grep "fix"' } },
+    ]),
+  );
+});
+
+test('turns off autocorrect and capitalization in shell mode', async () => {
+  await createMessageServer().renderSession();
+
+  await pressButton('Shell mode');
+
+  expect(screen.getByLabelText('Shell command').props).toMatchObject({
+    autoCorrect: false,
+    autoCapitalize: 'none',
+  });
+});
+
+test('uploads picked images with the follow-up', async () => {
+  const { server, renderSession } = createMessageServer();
+  server.handle('uploadAttachment', () => ({ id: 'attachment-1', mediaType: 'image/png' }));
+  const { platformAdapters } = await renderSession();
+  jest
+    .spyOn(platformAdapters.imagePicker, 'pickImages')
+    .mockResolvedValue([{ base64Data: 'AAAA', mediaType: 'image/png' }]);
+
+  await pressButton('Attach images');
+  await screen.findByRole('button', { name: 'Remove image 1' });
+  typeMessage('Match this');
+  await pressButton('Send');
+
+  await waitForMessageText('');
+  expect(server.getRequests('sendMessage')[0].body.attachmentIds).toEqual(['attachment-1']);
+});
+
+test('completes a slash command from its suggestion', async () => {
+  const { server, renderSession } = createMessageServer();
+  server.handle('listSlashCommands', () => [
+    { name: 'compact', description: 'Summarize', argumentHint: null },
+  ]);
+  await renderSession();
+
+  typeMessage('/co');
+  await pressButton(/compact/);
+
+  expect(screen.getByLabelText('Follow-up').props.value).toBe('/compact ');
+});
+
+test('cancels a queued follow-up', async () => {
+  const { server, renderSession } = createMessageServer({ queuedMessageCount: 1 });
+  let queuedMessages = [QUEUED_MESSAGE];
+  server.handle('listQueuedMessages', () => queuedMessages);
+  server.handle('cancelQueuedMessage', () => (queuedMessages = []));
+  await renderSession();
+
+  await pressButton('Cancel queued follow-up: Add a test');
+
+  await waitFor(() => expect(screen.queryByText('Add a test')).toBeNull());
+});
+
+test('says why a terminal session takes no follow-up', async () => {
+  await createMessageServer({ isInTerminal: true, acceptsFollowUp: false }).renderSession();
+
+  expect(screen.getByText(/in a terminal that Pennant cannot type into/)).toBeOnTheScreen();
+});
