@@ -7,9 +7,10 @@ import { startServer } from './commands/start';
 import { createToken, listTokens, revokeToken } from './commands/token';
 import { loadConfig } from './config';
 import { isStorageFullError, OperatorError, STORAGE_FULL_MESSAGE } from './errors';
+import { removeNpmVariables } from './npm-environment';
 import { SERVER_VERSION } from './package-info';
 
-const getConfig = () => loadConfig(process.env);
+const getConfig = () => loadConfig(removeNpmVariables(process.env));
 
 const program = new Command('npm run server --')
   .description('The Pennant server. Settings come from PENNANT_* variables: see docs/server-setup.md.')
