@@ -1,11 +1,13 @@
 import type { EndpointName, EndpointRequest, EndpointResponse } from '@pennant/shared';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getQueryKey } from '../services/query-keys';
+import { selectReachability } from '../stores/reachability-store';
 import type { Server } from '../stores/server-store';
 import { useAppServices } from './use-app-services';
-import { useReachabilities } from './use-reachability';
 import { getServerQueryOptions, type ServerQueryOptions } from './use-server-query';
 import { useServers } from './use-servers';
 
@@ -28,7 +30,10 @@ export function useFanOutQuery<Name extends EndpointName>(
 ): { results: ServerResult<EndpointResponse<Name>>[]; refetch: () => Promise<void> } {
   const services = useAppServices();
   const servers = useServers();
-  const reachabilities = useReachabilities(servers);
+  const pollErrors = useStore(
+    services.reachabilityStore,
+    useShallow((state) => servers.map(({ id }) => selectReachability(state, id).error)),
+  );
   const queries = useQueries({
     queries: servers.map(({ id }) => getServerQueryOptions(services, id, name, request, options)),
     combine: selectQueryStates<EndpointResponse<Name>>,
@@ -39,10 +44,10 @@ export function useFanOutQuery<Name extends EndpointName>(
       servers.map((server, index) => {
         const { data, error = null, isPending = true } = queries[index] ?? {};
         // A server that the fleet poll cannot reach is reported now, not after this request's own timeout.
-        const pollError = isPending ? (reachabilities[index]?.error ?? null) : null;
+        const pollError = isPending ? (pollErrors[index] ?? null) : null;
         return { server, data, error: error ?? pollError, isPending: isPending && pollError === null };
       }),
-    [servers, queries, reachabilities],
+    [servers, queries, pollErrors],
   );
 
   async function refetch(): Promise<void> {

@@ -6,18 +6,16 @@ import type { MachineEntry } from '../services/machine-entries';
 import { wakeMachine } from '../services/wake-machine';
 import { showToast } from '../stores/toast-store';
 import { useAppServices } from './use-app-services';
-import { useMachineEntries } from './use-machine-entries';
 
 /** `isWaking` is read from the mutation cache, so it is shared between screens and survives row recycling. */
 export function useWakeMachine(target: MachineEntry) {
   const { t } = useTranslation('sessionList');
   const services = useAppServices();
-  const entries = useMachineEntries();
   const mutationKey = [target.serverId, 'wakeMachine', target.machineId];
 
   const { mutate } = useMutation({
     mutationKey,
-    mutationFn: (entry: MachineEntry) => wakeMachine(services, entry, entries),
+    mutationFn: (entry: MachineEntry) => wakeMachine(services, entry),
     onSuccess: (outcome, { name }) => {
       if (outcome === 'server_removed') return;
       showToast(t(`wake.${outcome}`, { name }), outcome === 'awake' ? 'success' : 'error');

@@ -91,6 +91,27 @@ test('offers a launch when there is no session', async () => {
   expect(await screen.findByText('No sessions, launch one')).toBeOnTheScreen();
 });
 
+test('opens the terminal of a machine that has no session', async () => {
+  backend.addServer();
+  const { navigationRef } = await renderFleet();
+  await screen.findByText('No sessions, launch one');
+
+  await pressControl('button', 'Open a terminal on studio');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Terminal', params: { serverId: 'studio' } });
+});
+
+test('keeps the filters available at 200% text when nothing matches', async () => {
+  backend.addServer({ sessions: [createSession()] });
+  await renderFleet({ windowName: 'smallPhoneWithLargeText' });
+  await pressControl('button', 'Done');
+  await screen.findByText('Nothing here right now');
+
+  await pressControl('button', 'All');
+
+  expect(await screen.findByText('Fix checkout rounding')).toBeOnTheScreen();
+});
+
 test('filters by status', async () => {
   backend.addServer({
     sessions: [createSession(), createSession({ id: 'session-2', title: 'Old run', status: 'finished' })],

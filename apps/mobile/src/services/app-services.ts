@@ -9,6 +9,7 @@ import { createSettingsStore } from '../stores/settings-store';
 import { createApiClient, type RequestOptions, type RequestTarget } from './api-client';
 import { createCredentialStorage } from './credentials';
 import type { DemoBackendFactory } from './demo-backend';
+import { createMachineEntryStore } from './machine-entry-store';
 import { createOfflineCache } from './offline-cache';
 import { createServerPool } from './server-pool';
 import { createServerRegistry } from './server-registry';
@@ -73,6 +74,23 @@ export function createAppServices({
     resolveServer: serverRegistry.resolveServer,
   });
 
+  const { machineEntryStore, startEntryUpdates } = createMachineEntryStore({
+    queryClient,
+    serverStore,
+    reachabilityStore,
+  });
+
+  /** Returns the function that stops every poll and socket. */
+  function start(): () => void {
+    // The pool goes first, because starting a poll restores that server's fleet from the offline cache.
+    const stopServerPool = serverPool.start();
+    const stopEntryUpdates = startEntryUpdates();
+    return () => {
+      stopServerPool();
+      stopEntryUpdates();
+    };
+  }
+
   return {
     platformAdapters,
     queryClient,
@@ -83,7 +101,8 @@ export function createAppServices({
     sessionCache,
     offlineCache,
     serverRegistry,
-    start: serverPool.start,
+    machineEntryStore,
+    start,
 
     request: <Name extends EndpointName>(
       serverId: string,

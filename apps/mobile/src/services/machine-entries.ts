@@ -5,7 +5,7 @@ import type { Server } from '../stores/server-store';
 import type { FleetSnapshot } from './fleet-snapshot';
 import type { RequestError } from './request-error';
 
-export interface ServerFleet extends FleetSnapshot {
+interface ServerFleet extends FleetSnapshot {
   server: Server;
   reachability: Reachability;
 }
@@ -57,4 +57,12 @@ export function listMachineEntries({
 /** True when the address answers but the poll fails, so the machine is not simply asleep or out of reach. */
 export function hasConfigurationError({ error }: MachineEntry): boolean {
   return error !== null && error.kind !== 'timeout' && error.kind !== 'refused';
+}
+
+export function listOnlineSessions(entries: MachineEntry[]): Session[] {
+  return entries.filter(({ status }) => status === 'online').flatMap(({ sessions }) => sessions);
+}
+
+export function getMachineKey({ serverId, machineId }: MachineEntry): string {
+  return `${serverId}/${machineId}`;
 }

@@ -20,7 +20,7 @@ function createCache(storage = createInMemoryKeyValueStorage()) {
     const { initialData, initialDataUpdatedAt } = offlineCache.getQueryOptions(['studio', name]);
     return { data: initialData(), updatedAt: initialDataUpdatedAt() };
   }
-  return { storage, queryClient, storeData, readEntry };
+  return { storage, queryClient, offlineCache, storeData, readEntry };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -49,6 +49,14 @@ test('stores only what selectStoredData returns', async () => {
   await storeData('events', [1, 2, 3], { selectStoredData: (events) => events.slice(-2) });
 
   expect(readEntry('events').data).toEqual([2, 3]);
+});
+
+test('lists the stored data of one endpoint', async () => {
+  const { offlineCache, storeData } = createCache();
+  await storeData('getNote', 'note');
+  await storeData('getSession', 'session');
+
+  expect(offlineCache.listStoredData('studio', 'getNote').map(({ data }) => data)).toEqual(['note']);
 });
 
 test('does not store an entry past the length limit', async () => {

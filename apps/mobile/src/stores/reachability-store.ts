@@ -24,8 +24,6 @@ export interface Reachability {
   lastSeenAt: string | null;
 }
 
-export const UNKNOWN_REACHABILITY: Reachability = { status: 'unknown', error: null, lastSeenAt: null };
-
 export function createReachabilityStore(storage: KeyValueStorage) {
   return createPersistedStore<ReachabilityState>({
     name: 'reachability',
@@ -40,7 +38,7 @@ export type ReachabilityStore = ReturnType<typeof createReachabilityStore>;
 export function selectReachability(state: ReachabilityState, serverId: string): Reachability {
   const outcome = state.pollOutcomes[serverId];
   const lastSeenAt = state.lastSeenTimes[serverId] ?? null;
-  if (!outcome) return { ...UNKNOWN_REACHABILITY, lastSeenAt };
+  if (!outcome) return { status: 'unknown', error: null, lastSeenAt };
   if (outcome.error) return { status: 'unreachable', error: outcome.error, lastSeenAt };
   return { status: 'reachable', error: null, lastSeenAt: null };
 }

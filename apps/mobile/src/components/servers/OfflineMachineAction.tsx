@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../../hooks/use-app-services';
 import { usePendingAction } from '../../hooks/use-pending-action';
 import { useWakeMachine } from '../../hooks/use-wake-machine';
+import { getErrorMessage } from '../../services/error-message';
 import { hasConfigurationError, type MachineEntry } from '../../services/machine-entries';
+import { selectReachability } from '../../stores/reachability-store';
+import { showToast } from '../../stores/toast-store';
 import { Button } from '../ui/Button';
 
 function WakeButton({ entry }: { entry: MachineEntry }) {
@@ -27,7 +30,11 @@ function WakeButton({ entry }: { entry: MachineEntry }) {
 function RetryButton({ entry }: { entry: MachineEntry }) {
   const { t } = useTranslation(['sessionList', 'common']);
   const services = useAppServices();
-  const [isRetrying, retryServer] = usePendingAction(() => services.refreshServer(entry.serverId));
+  const [isRetrying, retryServer] = usePendingAction(async () => {
+    await services.refreshServer(entry.serverId);
+    const { error } = selectReachability(services.reachabilityStore.getState(), entry.serverId);
+    if (error) showToast(getErrorMessage(error), 'error');
+  });
   return (
     <Button
       isCompact

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { MachineIdenticon } from '../ui/MachineIdenticon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
-export function MachineHeader({ entry }: { entry: MachineEntry }) {
+export const MachineHeader = memo(function MachineHeader({ entry }: { entry: MachineEntry }) {
   const { t } = useTranslation('sessionList');
   const navigation = useNavigation();
   const { serverId, machineId, name, machine, status, lastSeenAt, error } = entry;
@@ -56,7 +57,7 @@ export function MachineHeader({ entry }: { entry: MachineEntry }) {
           />
         )}
       </View>
-      {hasConfigurationError(entry) && (
+      {(hasConfigurationError(entry) || (isOffline && !machine)) && (
         <Banner
           message={getErrorMessage(error)}
           action={{ label: t('machine.fix'), onPress: () => navigation.navigate('EditServer', { serverId }) }}
@@ -64,7 +65,7 @@ export function MachineHeader({ entry }: { entry: MachineEntry }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingTop: SPACING.xs },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,7 +17,11 @@ interface SessionFilterBarProps {
   onChange: (filter: SessionFilter) => void;
 }
 
-export function SessionFilterBar({ filter, waitingCount, onChange }: SessionFilterBarProps) {
+export const SessionFilterBar = memo(function SessionFilterBar({
+  filter,
+  waitingCount,
+  onChange,
+}: SessionFilterBarProps) {
   const { t } = useTranslation('sessionList');
   const servers = useServers();
   const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
@@ -69,7 +73,7 @@ export function SessionFilterBar({ filter, waitingCount, onChange }: SessionFilt
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.xs },

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppServices } from '../../hooks/use-app-services';
 import { usePendingAction } from '../../hooks/use-pending-action';
 import type { RootStackParamList } from '../../navigation/routes';
-import type { MachineEntry } from '../../services/machine-entries';
+import { getMachineKey, type MachineEntry } from '../../services/machine-entries';
 import { SPACING } from '../../theme/metrics';
 import { listPendingRequests } from '../requests/pending-requests';
 import { RequestStack } from '../requests/RequestStack';
@@ -15,18 +15,14 @@ import { ListCell } from '../ui/ListCell';
 import { ListRow } from '../ui/ListRow';
 import { SkeletonList } from '../ui/Skeleton';
 import { MachineHeader } from './MachineHeader';
-import {
-  createSessionListItems,
-  getMachineKey,
-  type SessionFilter,
-  type SessionListItem,
-} from './session-list-items';
+import { createSessionListItems, type SessionFilter, type SessionListItem } from './session-list-items';
 import { SessionRow } from './SessionRow';
 
 interface SessionListProps {
   entries: MachineEntry[];
   filter: SessionFilter;
   selectedSessionId: string | undefined;
+  scrollingHeader: ReactNode;
   emptyState: ReactElement;
   onOpenSession: (params: RootStackParamList['Session']) => void;
 }
@@ -44,6 +40,7 @@ export function SessionList({
   entries,
   filter,
   selectedSessionId,
+  scrollingHeader,
   emptyState,
   onOpenSession,
 }: SessionListProps) {
@@ -120,13 +117,16 @@ export function SessionList({
       onRefresh={refreshServers}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <RequestStack
-          requests={requests}
-          style={styles.requests}
-          onOpenRequest={({ serverId, session, id }) =>
-            onOpenSession({ serverId, sessionId: session.id, requestId: id })
-          }
-        />
+        <>
+          <View style={styles.scrollingHeader}>{scrollingHeader}</View>
+          <RequestStack
+            requests={requests}
+            style={styles.requests}
+            onOpenRequest={({ serverId, session, id }) =>
+              onOpenSession({ serverId, sessionId: session.id, requestId: id })
+            }
+          />
+        </>
       }
       ListEmptyComponent={emptyState}
     />
@@ -135,5 +135,6 @@ export function SessionList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  scrollingHeader: { marginHorizontal: -SPACING.lg },
   requests: { marginTop: SPACING.xs },
 });

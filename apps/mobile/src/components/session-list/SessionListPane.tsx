@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useMachineEntries } from '../../hooks/use-machine-entries';
 import type { RootStackParamList } from '../../navigation/routes';
+import { getMachineKey } from '../../services/machine-entries';
 import { Screen } from '../layout/Screen';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { countOnlineSessions, DEFAULT_SESSION_FILTER } from './session-list-items';
 import { SessionFilterBar } from './SessionFilterBar';
@@ -20,6 +24,7 @@ interface SessionListPaneProps {
 export function SessionListPane({ selectedSessionId, onOpenSession }: SessionListPaneProps) {
   const { t } = useTranslation('sessionList');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const entries = useMachineEntries();
   const [chosenFilter, setFilter] = useState(DEFAULT_SESSION_FILTER);
 
@@ -49,28 +54,39 @@ export function SessionListPane({ selectedSessionId, onOpenSession }: SessionLis
       title={t('empty.title')}
       message={t('empty.message')}
       action={{ label: t('actions.launch'), icon: Plus, onPress: openLaunch }}
-    />
+    >
+      {entries.map((entry) => (
+        <Button
+          key={getMachineKey(entry)}
+          isCompact
+          variant="text"
+          icon={SquareTerminal}
+          label={t('machine.terminal', { name: entry.name })}
+          onPress={() => navigation.navigate('Terminal', { serverId: entry.serverId })}
+        />
+      ))}
+    </EmptyState>
   );
 
+  const header = (
+    <>
+      <SessionListHeader
+        counts={hasSessions ? { waitingCount, runningCount } : null}
+        hasLaunchButton={!isFleetEmpty}
+        onLaunch={openLaunch}
+      />
+      {hasSessions && <SessionFilterBar filter={filter} waitingCount={waitingCount} onChange={setFilter} />}
+    </>
+  );
+
+  // At large text sizes a fixed header would leave the list half of the screen.
   return (
-    <Screen
-      header={
-        <>
-          <SessionListHeader
-            counts={hasSessions ? { waitingCount, runningCount } : null}
-            hasLaunchButton={!isFleetEmpty}
-            onLaunch={openLaunch}
-          />
-          {hasSessions && (
-            <SessionFilterBar filter={filter} waitingCount={waitingCount} onChange={setFilter} />
-          )}
-        </>
-      }
-    >
+    <Screen header={!isLargeText && header}>
       <SessionList
         entries={entries}
         filter={filter}
         selectedSessionId={selectedSessionId}
+        scrollingHeader={isLargeText && header}
         emptyState={emptyState}
         onOpenSession={onOpenSession}
       />

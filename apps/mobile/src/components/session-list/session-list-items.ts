@@ -1,9 +1,9 @@
 import { ACTIVE_SESSION_STATUSES, type Session, type SessionStatus } from '@pennant/shared';
 
-import type { MachineEntry } from '../../services/machine-entries';
+import { getMachineKey, listOnlineSessions, type MachineEntry } from '../../services/machine-entries';
 
 export const STATUS_FILTERS = ['all', 'waiting', 'running', 'done'] as const;
-export type StatusFilter = (typeof STATUS_FILTERS)[number];
+type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 export interface SessionFilter {
   status: StatusFilter;
@@ -32,15 +32,8 @@ export type SessionListItem = { key: string; entry: MachineEntry } & (
   | { type: 'more'; hiddenCount: number }
 );
 
-export function getMachineKey({ serverId, machineId }: MachineEntry): string {
-  return `${serverId}/${machineId}`;
-}
-
 export function countOnlineSessions(entries: MachineEntry[], status: StatusFilter): number {
-  return entries
-    .filter((entry) => entry.status === 'online')
-    .flatMap(({ sessions }) => sessions)
-    .filter((session) => FILTER_BY_STATUS[session.status] === status).length;
+  return listOnlineSessions(entries).filter((session) => FILTER_BY_STATUS[session.status] === status).length;
 }
 
 /** Waiting, then running, then done. The times that it uses do not change while an agent works. */
