@@ -1,18 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeAdapters } from '../dev/fakes/create-fake-adapters';
 import { createFakeDeepLinks } from '../dev/fakes/fake-deep-links';
 import { FakeBackend } from '../test/support/fake-backend';
 import { createPermission, createSession } from '../test/support/fixtures';
+import { pressControl } from '../test/support/press-control';
 import { renderApp } from '../test/support/render-app';
 
 const PAIRING_LINK =
   'pennant://pair?url=http%3A%2F%2Frack.local%3A7420&code=c0de&name=rack&machineId=rack-machine';
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function createBackend(sessionOverrides = {}) {
   const backend = new FakeBackend();
@@ -40,11 +37,11 @@ test('shows the three Welcome options on a fresh install, with no request', asyn
 
 test('returns to Welcome from any screen when the demo is exited', async () => {
   await renderApp({ createDemoBackend: () => createBackend().backend });
-  await press('button', 'Try the demo');
-  await press('tab', 'Settings');
-  await press('button', /studio/);
+  await pressControl('button', 'Try the demo');
+  await pressControl('tab', 'Settings');
+  await pressControl('button', /studio/);
 
-  await press('button', 'Exit demo');
+  await pressControl('button', 'Exit demo');
 
   expect(await screen.findByRole('button', { name: 'Try the demo' })).toBeOnTheScreen();
   expect(screen.queryByText('Sample data on this phone')).toBeNull();
@@ -70,9 +67,9 @@ test('recovers from a render error through the error boundary', async () => {
   jest.spyOn(platformAdapters.deviceInfo, 'getAppVersion').mockImplementation(() => {
     throw new Error('getAppVersion failed');
   });
-  await press('tab', 'Settings');
+  await pressControl('tab', 'Settings');
 
-  await press('button', 'Back to the start');
+  await pressControl('button', 'Back to the start');
 
   expect(await screen.findByText('Fix rounding')).toBeOnTheScreen();
   consoleError.mockRestore();
@@ -80,10 +77,10 @@ test('recovers from a render error through the error boundary', async () => {
 
 describe('deleting a server', () => {
   async function deleteStudio() {
-    await press('tab', 'Settings');
-    await press('button', /studio\.local/);
-    await press('button', 'Delete server');
-    await press('button', 'Delete');
+    await pressControl('tab', 'Settings');
+    await pressControl('button', /studio\.local/);
+    await pressControl('button', 'Delete server');
+    await pressControl('button', 'Delete');
   }
 
   test('removes its sessions and its stored token, and keeps the other server', async () => {
@@ -94,7 +91,7 @@ describe('deleting a server', () => {
 
     await deleteStudio();
     await screen.findByText(/studio was deleted/);
-    await press('tab', 'Fleet');
+    await pressControl('tab', 'Fleet');
 
     expect(screen.getByText('Upgrade queue')).toBeOnTheScreen();
     expect(screen.queryByText('Fix rounding')).toBeNull();
@@ -124,8 +121,8 @@ describe('app lock', () => {
   async function enableAppLock() {
     AppState.addEventListener.mockClear();
     const view = await renderApp(createBackend());
-    await press('tab', 'Settings');
-    await press('switch', /App lock/);
+    await pressControl('tab', 'Settings');
+    await pressControl('switch', /App lock/);
     await waitFor(() => expect(screen.getByRole('switch', { name: /App lock/ })).toBeChecked());
     return view;
   }
@@ -137,7 +134,7 @@ describe('app lock', () => {
     await setAppState('background');
     await setAppState('active');
     expect(screen.queryByRole('tab', { name: 'Fleet' })).toBeNull();
-    await press('button', 'Unlock');
+    await pressControl('button', 'Unlock');
 
     expect(await screen.findByRole('tab', { name: 'Fleet' })).toBeOnTheScreen();
   });

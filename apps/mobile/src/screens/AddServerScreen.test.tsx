@@ -2,6 +2,7 @@ import { ApiError } from '@pennant/shared';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../test/support/fake-backend';
+import { pressControl } from '../../test/support/press-control';
 import { renderScreen } from '../../test/support/render-screen';
 import { AddServerScreen } from './AddServerScreen';
 
@@ -16,14 +17,13 @@ async function renderAddServer({ pairingLink, ...serverOptions } = {}) {
   return { ...view, studio, getSavedServers: () => view.services.serverStore.getState().savedServers };
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const waitForTabs = (navigationRef) =>
   waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Tabs'));
 
-function submitForm({ address = 'studio.local:7420', token = 'studio-token' } = {}) {
+async function submitForm({ address = 'studio.local:7420', token = 'studio-token' } = {}) {
   fireEvent.changeText(screen.getByLabelText('Address'), address);
   fireEvent.changeText(screen.getByLabelText('Access token (optional)'), token);
-  pressButton('Test and save');
+  await pressControl('button', 'Test and save');
 }
 
 afterEach(() => jest.useRealTimers());
@@ -31,7 +31,7 @@ afterEach(() => jest.useRealTimers());
 test('saves a server that passes the test and opens Fleet', async () => {
   const { navigationRef, getSavedServers } = await renderAddServer();
 
-  submitForm({ address: ' Studio.local:7420/ ', token: 'Bearer studio-token\n' });
+  await submitForm({ address: ' Studio.local:7420/ ', token: 'Bearer studio-token\n' });
 
   await waitForTabs(navigationRef);
   expect(getSavedServers()).toMatchObject([{ name: 'studio', baseUrl: 'http://studio.local:7420' }]);
@@ -44,7 +44,7 @@ test('reports an unreachable address at the timeout and saves nothing', async ()
   studio.availability = 'unresponsive';
   jest.useFakeTimers();
 
-  submitForm({ address: '100.84.12.7' });
+  await submitForm({ address: '100.84.12.7' });
   await act(() => jest.advanceTimersByTimeAsync(15_010));
 
   expect(screen.getByText('No answer in 15 seconds')).toBeOnTheScreen();
@@ -62,18 +62,18 @@ test.each([
   const { studio } = await renderAddServer();
   breakServer(studio);
 
-  submitForm();
+  await submitForm();
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('sends extra headers with the test', async () => {
   const { studio, navigationRef } = await renderAddServer();
-  pressButton('Add headers for an access proxy');
+  await pressControl('button', 'Add headers for an access proxy');
   fireEvent.changeText(screen.getByLabelText('Header 1 name'), 'X-Proxy-Key');
   fireEvent.changeText(screen.getByLabelText('Header 1 value'), 'proxy-secret');
 
-  submitForm();
+  await submitForm();
 
   await waitForTabs(navigationRef);
   expect(studio.requests.slice(0, 2)).toMatchObject([
@@ -86,9 +86,9 @@ test('asks before discarding typed text', async () => {
   const { navigationRef } = await renderAddServer();
   fireEvent.changeText(screen.getByLabelText('Address'), 'studio.local');
 
-  pressButton('Back');
+  await pressControl('button', 'Back');
   expect(navigationRef.getCurrentRoute().name).toBe('AddServer');
-  pressButton('Discard');
+  await pressControl('button', 'Discard');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Tabs'));
 });
@@ -105,7 +105,7 @@ describe('with a pairing link', () => {
     const { platformAdapters } = await renderAddServer();
     platformAdapters.clipboard.setText(`${PAIRING_LINK}\n`);
 
-    pressButton('Paste pairing link');
+    await pressControl('button', 'Paste pairing link');
 
     expect(await screen.findByDisplayValue('http://studio.local:7420')).toBeOnTheScreen();
   });
@@ -118,8 +118,8 @@ describe('with a pairing link', () => {
       jest.fn(() => health).mockRejectedValueOnce(new ApiError('internal_error', 'starting')),
     );
 
-    pressButton('Pair and save');
-    fireEvent.press(await screen.findByRole('button', { name: 'Test again' }));
+    await pressControl('button', 'Pair and save');
+    await pressControl('button', 'Test again');
 
     await waitForTabs(navigationRef);
     expect(studio.getRequests('pairDevice')).toHaveLength(1);
@@ -128,7 +128,7 @@ describe('with a pairing link', () => {
   test('withholds the code from a different machine', async () => {
     const { studio } = await renderAddServer({ pairingLink: PAIRING_LINK, machine: { id: 'other-machine' } });
 
-    pressButton('Pair and save');
+    await pressControl('button', 'Pair and save');
 
     expect(await screen.findByText('A different machine answered')).toBeOnTheScreen();
     expect(studio.getRequests('pairDevice')).toEqual([]);

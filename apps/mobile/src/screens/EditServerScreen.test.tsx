@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../test/support/fake-backend';
+import { pressControl } from '../../test/support/press-control';
 import { renderScreen } from '../../test/support/render-screen';
 import { EditServerScreen } from './EditServerScreen';
 
@@ -11,7 +12,7 @@ async function saveField(backend, label, text) {
     params: { serverId: 'studio' },
   });
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('button', 'Save');
   return () => services.serverStore.getState().savedServers[0];
 }
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeBackend } from '../../test/support/fake-backend';
 import { createRepo } from '../../test/support/fixtures';
+import { pressControl } from '../../test/support/press-control';
 import { renderScreen } from '../../test/support/render-screen';
 import { ServerSettingsScreen } from './ServerSettingsScreen';
 
@@ -21,15 +22,15 @@ async function renderServerSettings(initialPolicy = {}) {
   return { studio, policy };
 }
 
-function saveSpendCap(text) {
+async function saveSpendCap(text) {
   fireEvent.changeText(screen.getByLabelText('Spend cap per run'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save spend cap' }));
+  await pressControl('button', 'Save spend cap');
 }
 
 test('saves the medium tier and states its risk', async () => {
   const { policy } = await renderServerSettings();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Medium' }));
+  await pressControl('radio', 'Medium');
 
   expect(await screen.findByText(/not a sandbox/)).toBeOnTheScreen();
   expect(policy.tier).toBe('medium');
@@ -39,7 +40,7 @@ test('keeps the confirmed tier selected when saving fails', async () => {
   const { studio } = await renderServerSettings();
   studio.availability = 'refused';
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Off' }));
+  await pressControl('radio', 'Off');
 
   expect(await screen.findByText(/Couldn’t confirm the change/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Safe' })).toBeChecked();
@@ -49,7 +50,7 @@ test('keeps a change that another device made after the screen loaded', async ()
   const { policy } = await renderServerSettings();
   policy.pushAllowlist = ['tablet'];
 
-  saveSpendCap('2,50');
+  await saveSpendCap('2,50');
 
   await screen.findByText('Spend cap set to $2.50');
   expect(policy).toEqual({ tier: 'safe', spendCapUsd: 2.5, pushAllowlist: ['tablet'] });
@@ -58,7 +59,7 @@ test('keeps a change that another device made after the screen loaded', async ()
 test('removes the spend cap when the field is cleared', async () => {
   const { policy } = await renderServerSettings({ spendCapUsd: 2 });
 
-  saveSpendCap('');
+  await saveSpendCap('');
 
   await waitFor(() => expect(policy.spendCapUsd).toBeNull());
 });
@@ -66,7 +67,7 @@ test('removes the spend cap when the field is cleared', async () => {
 test('does not send an ambiguous spend cap', async () => {
   const { studio } = await renderServerSettings();
 
-  saveSpendCap('1,000');
+  await saveSpendCap('1,000');
 
   expect(await screen.findByText(/thousands separators/)).toBeOnTheScreen();
   expect(studio.getRequests('saveAutonomy')).toEqual([]);
@@ -82,9 +83,9 @@ test('shows the outcome of a checked command', async () => {
     description: `Checked ${body.command}`,
   }));
 
-  fireEvent.press(screen.getByRole('button', { name: /Try a command/ }));
+  await pressControl('button', /Try a command/);
   fireEvent.changeText(await screen.findByLabelText('Command'), 'git push --force');
-  fireEvent.press(screen.getByRole('button', { name: 'Check' }));
+  await pressControl('button', 'Check');
 
   expect(await screen.findByText('Checked git push --force')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { AppServices } from './app-services';
 import type { Credentials } from './credentials';
 import { RequestError } from './request-error';
 
-export class MachineMismatchError extends Error {
+class MachineMismatchError extends Error {
   constructor(expectedMachineId: string, machineId: string) {
     super(`machineId must be ${expectedMachineId}, received ${machineId}`);
     this.name = 'MachineMismatchError';
