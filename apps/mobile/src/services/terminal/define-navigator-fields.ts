@@ -1,7 +1,8 @@
 // @xterm/headless reads these two fields when it loads, and React Native leaves both undefined.
-declare const navigator: { userAgent?: string; platform?: string };
+const globalScope = globalThis as { navigator?: { userAgent?: string; platform?: string } };
 
-navigator.userAgent ??= 'ReactNative';
-navigator.platform ??= 'ReactNative';
+globalScope.navigator ??= {};
+globalScope.navigator.userAgent ??= 'ReactNative';
+globalScope.navigator.platform ??= 'ReactNative';
 
 export {};
