@@ -72,6 +72,22 @@ test('recovers ten sessions after SIGKILL, one of them awaiting approval', { tim
   expect(existsSync(join(repo.path, 'b.txt'))).toBe(false);
 });
 
+test('ends a shell command after SIGKILL, and records its exit', async () => {
+  const workspace = await createClaudeWorkspace();
+  const server = await startServerProcess(workspace);
+  const client = createSessionClient(server, workspace.launchDefaults);
+  const { id } = await client.stopSession((await client.launchSession()).id);
+  await client.runShellCommand(id, 'echo $$; sleep 600');
+  const pid = await vi.waitUntil(async () => Number(await client.getShellOutput(id)), WAIT_OPTIONS);
+
+  await server.kill('SIGKILL');
+  const restarted = await startServerProcess(workspace);
+
+  await expect.poll(() => readProcess(pid)).toBeUndefined();
+  const events = await restarted.request('listEvents', { params: { id }, query: { limit: 1 } });
+  expect(events).toMatchObject([{ kind: 'shell', payload: { phase: 'exit' } }]);
+});
+
 test('ends the command of an agent that was killed', async () => {
   const server = await startClaudeServer();
   const { id, pid } = await startLongCommand(server, server);

@@ -117,6 +117,13 @@ test('runs a shell command in the worktree and records its output and exit code'
   expect(await server.getShellOutput(id)).toBe(worktree);
 });
 
+test('refuses a shell command with a NUL character', async () => {
+  const server = await startFakeAgentServer();
+  const { params } = await server.startSession();
+
+  expect((await server.send('runShellCommand', { params, body: { command: 'echo \0' } })).status).toBe(400);
+});
+
 test('bounds the output of a shell command and keeps its end', async () => {
   const server = await startFakeAgentServer();
   const { id } = await server.startSession();

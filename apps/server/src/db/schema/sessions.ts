@@ -74,3 +74,11 @@ export const slashCommands = sqliteTable('slash_commands', {
     .references(() => sessions.id),
   commands: text('commands', { mode: 'json' }).$type<SlashCommand[]>().notNull(),
 });
+
+/** Shell commands whose `exit` event is not stored yet, so that the next start can store it. */
+export const openShellRuns = sqliteTable('open_shell_runs', {
+  id: text('id').primaryKey(),
+  sessionId: text('session_id')
+    .notNull()
+    .references(() => sessions.id),
+});

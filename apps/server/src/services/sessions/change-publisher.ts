@@ -42,6 +42,7 @@ export class ChangePublisher {
   /** A session that changes several times in one transaction is broadcast once. */
   publishSession(sessionId: string): void {
     this.views.invalidateCache(sessionId);
+    this.views.invalidateListedIds();
     this.changedSessionIds.add(sessionId);
     this.runAfterCommit(() => {
       if (this.changedSessionIds.delete(sessionId)) {

@@ -66,12 +66,7 @@ export function createSessionServices(context: ServiceContext, options: SessionS
     controls: new SessionControls({ ...dependencies, supervisor }),
     messages: new MessageService({ ...dependencies, supervisor, archiver }),
 
-    /** Recovers sessions synchronously, and resolves once orphaned processes have exited. */
-    async startSessions(): Promise<void> {
-      const orphanTermination = supervisor.terminateOrphans();
-      recoverSessions({ ...stores, supervisor });
-      await orphanTermination;
-    },
+    startSessions: () => recoverSessions({ ...dependencies, supervisor }),
 
     async stopSessions(): Promise<void> {
       // A run that is in its set-up command ends only when that command does.
@@ -79,5 +74,3 @@ export function createSessionServices(context: ServiceContext, options: SessionS
     },
   };
 }
-
-export type SessionServices = ReturnType<typeof createSessionServices>;

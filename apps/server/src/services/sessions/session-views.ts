@@ -40,6 +40,7 @@ function getWaitingStatus(permissionCount: number, questionCount: number): Sessi
 export class SessionViews {
   private readonly queries: ReturnType<typeof prepareViewQueries>;
   private readonly jsonBySessionId = new Map<string, string>();
+  private listedIds: string[] | null = null;
   private listJson: string | null = null;
   private version = 0;
 
@@ -82,7 +83,7 @@ export class SessionViews {
   /** The sessions that are not archived, newest first. */
   getListJson(): string {
     if (this.listJson === null) {
-      const sessionIds = this.queries.listedIds.values().flat().map(String);
+      const sessionIds = (this.listedIds ??= this.queries.listedIds.all().map(({ id }) => id));
       for (const session of this.getSessions(sessionIds.filter((id) => !this.jsonBySessionId.has(id)))) {
         this.jsonBySessionId.set(session.id, JSON.stringify(session));
       }
@@ -105,6 +106,11 @@ export class SessionViews {
     }
     this.listJson = null;
     this.version += 1;
+  }
+
+  /** Call it when a session may have been created or archived. */
+  invalidateListedIds(): void {
+    this.listedIds = null;
   }
 
   private calculateSpend(totals: ModelUsage[], sessionSpendCapUsd: number | null) {

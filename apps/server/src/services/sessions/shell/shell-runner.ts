@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { constants } from 'node:os';
 
 import type { ShellPayload } from '@pennant/shared';
+import { eq } from 'drizzle-orm';
 
-import type { SessionRow } from '../../../db/schema/sessions';
+import { openShellRuns, type SessionRow } from '../../../db/schema/sessions';
 import type { ProcessRegistry } from '../../processes/process-registry';
 import type { ServiceContext } from '../../service-context';
 import type { TranscriptStore } from '../../transcripts/transcript-store';
+import type { ChangePublisher } from '../change-publisher';
 import { ShellOutputBuffer } from './shell-output-buffer';
 
 /** A background process can hold the pipes open, so their end is awaited only this long after the exit. */
@@ -15,7 +17,10 @@ const OUTPUT_DRAIN_TIMEOUT_MS = 500;
 const SPAWN_FAILURE_EXIT_CODE = 127;
 const SIGNAL_EXIT_CODE_OFFSET = 128;
 
-interface ShellRunnerDependencies extends Pick<ServiceContext, 'config' | 'logger'> {
+type ShellRun = typeof openShellRuns.$inferSelect;
+
+interface ShellRunnerDependencies extends Pick<ServiceContext, 'config' | 'database' | 'logger'> {
+  publisher: ChangePublisher;
   transcripts: TranscriptStore;
   processes: ProcessRegistry;
 }
@@ -56,16 +61,16 @@ export class ShellRunner {
 
   /** Resolves with the exit code. Throws at once, and runs nothing, if the command cannot be stored. */
   runCommand(session: Pick<SessionRow, 'id' | 'worktree'>, command: string): Promise<number> {
-    const { config, logger, transcripts, processes } = this.dependencies;
-    const shellRunId = randomUUID();
-    transcripts.appendEvent(session.id, {
-      kind: 'shell',
-      text: command,
-      payload: { shellRunId, phase: 'command' },
+    const { config, database, logger, publisher, processes } = this.dependencies;
+    const shellRun = { id: randomUUID(), sessionId: session.id };
+    publisher.runTransaction(() => {
+      database.insert(openShellRuns).values(shellRun).run();
+      this.appendEvent(shellRun, command, { phase: 'command' });
     });
-    const appendEvent = (text: string, payload: Omit<ShellPayload, 'shellRunId'>) => {
+    // These writes happen in timers and stream callbacks, where an error would end the server.
+    const attemptWrite = (write: () => void) => {
       try {
-        transcripts.appendEvent(session.id, { kind: 'shell', text, payload: { shellRunId, ...payload } });
+        write();
       } catch (error) {
         logger.error({ err: error, sessionId: session.id }, 'storing shell output failed');
       }
@@ -81,10 +86,12 @@ export class ShellRunner {
     if (child.pid !== undefined) {
       processes.trackProcess(getProcessOwnerId(session.id), child.pid);
     }
-    const output = new ShellOutputBuffer((text) => appendEvent(text, { phase: 'output' }));
+    const output = new ShellOutputBuffer((text) =>
+      attemptWrite(() => this.appendEvent(shellRun, text, { phase: 'output' })),
+    );
     const completion = waitForExitCode(child, output).then((exitCode) => {
       output.close();
-      appendEvent('', { phase: 'exit', exitCode });
+      attemptWrite(() => this.closeRun(shellRun, exitCode));
       this.runningCommands.delete(completion);
       return exitCode;
     });
@@ -99,5 +106,32 @@ export class ShellRunner {
       .map(([completion]) => completion);
     await this.dependencies.processes.terminateProcesses(sessionId && getProcessOwnerId(sessionId));
     await Promise.all(completions);
+  }
+
+  /** Stores the `exit` event of each command that the last server process left running. */
+  closeOrphanedRuns(): void {
+    for (const shellRun of this.dependencies.database.select().from(openShellRuns).all()) {
+      this.closeRun(shellRun, SIGNAL_EXIT_CODE_OFFSET + constants.signals.SIGTERM);
+    }
+  }
+
+  private closeRun(shellRun: ShellRun, exitCode: number): void {
+    const { database, publisher } = this.dependencies;
+    publisher.runTransaction(() => {
+      database.delete(openShellRuns).where(eq(openShellRuns.id, shellRun.id)).run();
+      this.appendEvent(shellRun, '', { phase: 'exit', exitCode });
+    });
+  }
+
+  private appendEvent(
+    { id, sessionId }: ShellRun,
+    text: string,
+    payload: Omit<ShellPayload, 'shellRunId'>,
+  ): void {
+    this.dependencies.transcripts.appendEvent(sessionId, {
+      kind: 'shell',
+      text,
+      payload: { ...payload, shellRunId: id },
+    });
   }
 }
