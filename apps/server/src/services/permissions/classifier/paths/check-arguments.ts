@@ -13,8 +13,9 @@ function listPathCandidates(argument: string): string[] {
 /** Filters out test names and URL paths such as "loads .env" and "/api/users". */
 function couldBePath(scope: Scope, candidate: string): boolean {
   if (/^(process|import\.meta)\.env$/.test(candidate)) return false;
-  if (/\s/.test(candidate) && !/^(\/|\.\.\/)/.test(candidate))
+  if (/\s/.test(candidate) && !/^(\/|\.\.\/)/.test(candidate)) {
     return getPathStats(scope, candidate) !== undefined;
+  }
   if (!path.isAbsolute(candidate) || isCredential(scope, candidate)) return true;
   return getPathStats(scope, `/${candidate.split('/')[1]}`) !== undefined;
 }

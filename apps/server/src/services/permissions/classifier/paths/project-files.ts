@@ -56,7 +56,8 @@ export async function checkDeletion(scope: Scope, filePaths: readonly string[]):
     getFileStats(outputPath) ? [outputPath] : [outputPath, `${outputPath}/`];
   const ignoredPaths = await findIgnoredPaths(scope, [...outputPaths.values()].flatMap(getQueries));
   for (const [filePath, outputPath] of outputPaths) {
-    if (!getQueries(outputPath).some((query) => ignoredPaths.has(query)))
+    if (!getQueries(outputPath).some((query) => ignoredPaths.has(query))) {
       checkPath(scope, filePath, 'delete');
+    }
   }
 }

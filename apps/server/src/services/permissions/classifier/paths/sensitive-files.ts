@@ -63,8 +63,9 @@ async function traverseDirectory(scope: Scope, root: string, filter: FileFilter)
         if (isSensitive(entryPath) && !(await isPublicFile(entryPath))) sensitivePaths.push(entryPath);
       } else if (entry.name === '.git') {
         sensitivePaths.push(path.join(entryPath, 'config'));
-        if (getFileStats(path.join(entryPath, 'hooks'))?.isDirectory())
+        if (getFileStats(path.join(entryPath, 'hooks'))?.isDirectory()) {
           directories.push(path.join(entryPath, 'hooks'));
+        }
       } else if (!DEPENDENCY_DIRECTORIES.has(entry.name)) {
         directories.push(entryPath);
       }
@@ -114,6 +115,10 @@ export async function listRepresentativePaths(
     const resolvedRoot = resolvePath(scope, root);
     const isFile = resolvedRoot !== null && getFileStats(resolvedRoot)?.isFile();
     paths.push(isFile ? root : `${root}/${ORDINARY_FILES}`);
+    // A directory outside the worktree is not traversed, so the names that are searched for represent its files.
+    if (resolvedRoot === null || !isInside(scope.worktree, resolvedRoot)) {
+      paths.push(...(filter.includeGlobs ?? []).map((glob) => `${root}/${glob}`));
+    }
     paths.push(...(await listSensitiveFiles(scope, root, { followsSymlinks: true, ...filter })));
   }
   return paths;

@@ -7,6 +7,9 @@ import {
 } from './define-rule';
 import type { Rule, RuleTable } from './rule';
 
+export const DESTRUCTIVE_SQL =
+  /(?<![a-z_])(-[ce])?(drop|truncate|delete)(\s|\/\*)|\bupdate\s+\S+\s+(\w+\s+)?set\b/i;
+
 /** A client whose statements come from its arguments or its input. */
 function defineClient(destructiveStatement: RegExp): Rule {
   const escalation: Escalation = [
@@ -31,7 +34,7 @@ const DATABASE_RESET: Escalation = [
 
 export const DATABASE_RULES: RuleTable = {
   'psql pgcli mysql mariadb mysqladmin sqlite3 duckdb sqlcmd clickhouse-client cqlsh cockroach snowsql':
-    defineClient(/(?<![a-z_])(-[ce])?(drop|truncate|delete)(\s|\/\*)|\bupdate\s+\S+\s+(\w+\s+)?set\b/i),
+    defineClient(DESTRUCTIVE_SQL),
   'mongo mongosh': defineClient(/\b(drop\w*|delete(One|Many)|remove|updateMany|replaceOne)\s*\(/),
   'redis-cli valkey-cli': defineClient(/\s(flushall|flushdb|del|unlink)\s/i),
   'dropdb dropuser': defineCommand('irreversible', 'Delete a database or its user'),

@@ -6,15 +6,9 @@ import { isRestorable } from '../paths/query-git';
 import { checkRecursiveRead, listSensitiveFiles } from '../paths/sensitive-files';
 import { ORDINARY_FILES } from '../placeholders';
 import type { Scope } from '../scope';
-import {
-  checkEscalations,
-  checkUnknownCommand,
-  defineCommand,
-  defineExternal,
-  reportUnsafeOption,
-} from './define-rule';
+import { checkEscalations, checkUnknownCommand, defineCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
-import type { Invocation, RuleTable } from './rule';
+import type { Invocation, Rule, RuleTable } from './rule';
 import { checkFileListing } from './search';
 
 function checkLs(invocation: Invocation): void {
@@ -55,10 +49,12 @@ async function checkCopyOrMove(invocation: Invocation): Promise<void> {
 
   for (const source of sources) {
     const destination = isIntoDirectory ? `${target}/${path.basename(source)}` : target;
-    if (!parsed.hasExact('-n --no-clobber') || parsed.has('-f --force'))
+    if (!parsed.hasExact('-n --no-clobber') || parsed.has('-f --force')) {
       await checkReplacement(scope, source, destination);
-    if (source.endsWith(ORDINARY_FILES) && isMove)
+    }
+    if (source.endsWith(ORDINARY_FILES) && isMove) {
       scope.report('other', 'Move files that are only known at run time');
+    }
     if (isMove) checkPath(scope, source, 'write');
     await checkRecursiveRead(scope, source, { followsSymlinks: true });
     checkPath(scope, destination, 'write');
@@ -114,6 +110,22 @@ function checkDd(invocation: Invocation): void {
   checkUnknownCommand(invocation);
 }
 
+/** A program that reads whole directories. `deletingOption` matches the arguments when it also deletes files. */
+function defineBulkCopy(
+  description: string,
+  deletingOption: RegExp,
+  selectSources: (operands: string[], args: string[]) => string[],
+): Rule {
+  return async (invocation) => {
+    checkEscalations(invocation, [[deletingOption, 'irreversible', 'Copy and delete files']]);
+    checkUnknownCommand(invocation, description);
+    const { operands, getValues } = parseArguments(invocation, { valueOptions: '--exclude' });
+    for (const source of selectSources(operands, invocation.args)) {
+      await checkRecursiveRead(invocation.scope, source, { excludeGlobs: getValues('--exclude') });
+    }
+  };
+}
+
 export const FILE_RULES: RuleTable = {
   ls: checkLs,
   'stat readlink realpath eza': defineCommand('read', 'Inspect {path}', {
@@ -142,14 +154,11 @@ export const FILE_RULES: RuleTable = {
   'rm grm rmdir unlink shred srm trash trash-put rimraf del del-cli premove': checkRemove,
   truncate: defineCommand('irreversible', 'Truncate {path}', { operands: 'read', valueOptions: '-s --size' }),
   dd: checkDd,
-  rsync: defineExternal('Copy files with rsync', [
-    / --(del|remove-s)/,
-    'irreversible',
-    'Copy and delete files with rsync',
-  ]),
-  'tar zip': defineExternal('Create or extract an archive', [
-    / --remove-f| -[rq]*m[rq]* /,
-    'irreversible',
-    'Archive and delete files',
-  ]),
+  'rsync scp': defineBulkCopy('Copy files, possibly to another machine', / --(del|remove-s)/, (operands) =>
+    operands.slice(0, -1),
+  ),
+  zip: defineBulkCopy('Create an archive', / -[rq]*m[rq]* /, (operands) => operands),
+  tar: defineBulkCopy('Create or extract an archive', / --remove-f/, (operands, [mode = '']) =>
+    /^(-?[a-z]*c[a-z]*|--create)$/.test(mode) ? operands : [],
+  ),
 };

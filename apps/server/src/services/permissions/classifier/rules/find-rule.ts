@@ -66,7 +66,8 @@ export function findRule(program: string): Rule | undefined {
 export function isVersionQuery({ program, args }: Invocation): boolean {
   const [argument = ''] = args;
   if (args.length !== 1 || /^(shutdown|reboot|halt|poweroff|eval|source|\.)$/.test(program)) return false;
-  if (argument === '--version' || argument === '--help')
+  if (argument === '--version' || argument === '--help') {
     return findRule(program) !== undefined || COMPILERS.includes(program);
+  }
   return PROGRAMS_BY_VERSION_ARGUMENT.get(argument)?.includes(getCanonicalName(program)) ?? false;
 }

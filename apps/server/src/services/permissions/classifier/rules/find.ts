@@ -28,8 +28,13 @@ function parseExpression(args: string[]): Primary[] {
     const name = args[index++] ?? '';
     const start = index;
     if (EXECUTING_ACTIONS.includes(name)) {
-      while (index < args.length && args[index] !== ';' && !(args[index] === '+' && args[index - 1] === '{}'))
+      while (
+        index < args.length &&
+        args[index] !== ';' &&
+        !(args[index] === '+' && args[index - 1] === '{}')
+      ) {
         index++;
+      }
       primaries.push({ name, values: args.slice(start, index++) });
     } else {
       if (TESTS_WITH_VALUE.includes(name) || WRITING_ACTIONS.includes(name)) index++;
@@ -102,8 +107,9 @@ async function checkFd(invocation: Invocation): Promise<void> {
   });
   const roots = [...parsed.operands.slice(1), ...parsed.getValues('--search-path')];
   if (parsed.has('-x -X --exec-batch --base-directory --search-path -C')) reportUnsafeOption(invocation);
-  if (commandIndex !== -1)
+  if (commandIndex !== -1) {
     await invocation.checkProgram([...invocation.args.slice(commandIndex + 1), UNKNOWN]);
+  }
   checkFileListing(invocation, roots, {
     skipsHidden: !parsed.has('-H --hidden -u --unrestricted'),
     includeGlobs: parsed.getValues('-e --extension').map((extension) => `*${extension}`),

@@ -1,3 +1,4 @@
+import { DESTRUCTIVE_SQL } from './databases';
 import { checkEscalations, checkUnknownCommand, defineExternal, type Escalation } from './define-rule';
 import type { Rule, RuleTable } from './rule';
 import { checkEmbeddedCommand } from './wrappers';
@@ -13,6 +14,7 @@ const USE_LOGIN: Escalation = [
   'Use cloud logins or secrets',
 ];
 const DEPLOY: Escalation = [/ (deploy|publish|submit|up|--prod) /, 'irreversible', 'Deploy or publish'];
+const DELETE_DATA: Escalation = [DESTRUCTIVE_SQL, 'irreversible', 'Delete or overwrite data in a database'];
 const READ_VARIABLES: Escalation = [
   /^ (env|variables|config)[ :]/,
   'credential',
@@ -26,8 +28,9 @@ function defineContainerClient(description: string, ...escalations: Escalation[]
     checkEscalations(invocation, escalations);
     checkUnknownCommand(invocation, description);
     const commandIndex = args.findIndex((arg) => arg === 'exec' || arg === 'run');
-    if (commandIndex !== -1)
+    if (commandIndex !== -1) {
       await checkEmbeddedCommand({ ...invocation, args: args.slice(commandIndex + 1) });
+    }
   };
 }
 
@@ -79,6 +82,7 @@ export const INFRASTRUCTURE_RULES: RuleTable = {
   'gcloud gsutil bq az doctl hcloud linode-cli oci s3cmd mc': defineExternal(
     'Use a cloud account',
     DELETE_RESOURCES,
+    DELETE_DATA,
     USE_LOGIN,
   ),
   rclone: defineExternal(
@@ -87,9 +91,10 @@ export const INFRASTRUCTURE_RULES: RuleTable = {
     [/ (sync|move) /, 'irreversible', 'Delete cloud files'],
     [/ config /, 'credential', 'Use cloud logins'],
   ),
-  'vercel netlify heroku fly flyctl railway wrangler firebase supabase eas': defineExternal(
+  'vercel netlify heroku fly flyctl railway wrangler firebase supabase turso eas': defineExternal(
     'Use a hosting service',
     DELETE_RESOURCES,
+    DELETE_DATA,
     USE_LOGIN,
     DEPLOY,
     READ_VARIABLES,

@@ -29,8 +29,9 @@ function findTriggeredRules(
   for (const target of targets) {
     consumeWork(scope, 'steps');
     for (const rule of makefile.rules) {
-      if (triggeredRules.has(rule) || !rule.targets.some((pattern) => matchesTarget(pattern, target)))
+      if (triggeredRules.has(rule) || !rule.targets.some((pattern) => matchesTarget(pattern, target))) {
         continue;
+      }
       triggeredRules.set(rule, target);
       for (const prerequisite of rule.prerequisites) targets.add(prerequisite);
     }
@@ -78,8 +79,9 @@ async function checkMake(invocation: Invocation): Promise<void> {
   const hasHarmlessArguments =
     parsed.hasOnly(`${VALUE_OPTIONS} ${FLAGS}`) &&
     assignments.every((assignment) => HARMLESS_VARIABLE.test(assignment));
-  if (!hasHarmlessArguments || filePaths.some((filePath) => /^(-$|\/dev\/)/.test(filePath)))
+  if (!hasHarmlessArguments || filePaths.some((filePath) => /^(-$|\/dev\/)/.test(filePath))) {
     reportUnsafeOption(invocation);
+  }
   checkPaths(scope, filePaths, 'read');
 
   const makefile = await readMakefiles(

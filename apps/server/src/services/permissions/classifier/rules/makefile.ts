@@ -54,8 +54,9 @@ async function parseMakefile(scope: Scope, filePath: string, makefile: Makefile)
   const source = ((await readProjectFile(scope, filePath)) ?? '').replace(/\\\r?\n\s*/g, ' ');
   const expandNames = (text: string) =>
     splitNames(expandMakeText(scope, text, (name) => makefile.variables.get(name)?.join(' ')));
-  for (const [, command = ''] of source.matchAll(/\$[({]shell ((?:[^()\n]|\([^()\n]*\))*)/g))
+  for (const [, command = ''] of source.matchAll(/\$[({]shell ((?:[^()\n]|\([^()\n]*\))*)/g)) {
     makefile.shellCommands.push(command);
+  }
 
   const sourceWithoutDefinitions = source.replace(
     /^define\s+([\w-]+).*\n([^]*?)^endef/gm,
@@ -79,8 +80,9 @@ async function parseMakefile(scope: Scope, filePath: string, makefile: Makefile)
       if (operator === '!') makefile.shellCommands.push(value);
       addVariable(makefile, name, operator === '!' ? UNKNOWN : value, operator === '+');
     } else if (inclusion) {
-      for (const includedPath of expandNames(inclusion[1] ?? ''))
+      for (const includedPath of expandNames(inclusion[1] ?? '')) {
         await parseMakefile(scope, includedPath, makefile);
+      }
     } else if (rule) {
       currentRule = {
         targets: expandNames(rule[1] ?? ''),

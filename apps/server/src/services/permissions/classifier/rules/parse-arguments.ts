@@ -40,8 +40,9 @@ function splitCluster(argument: string, valueNames: string[]): Option[] {
   const options: Option[] = [];
   for (let index = 1; index < argument.length; index++) {
     const name = `-${argument[index]}`;
-    if (valueNames.includes(name))
+    if (valueNames.includes(name)) {
       return [...options, { name, value: argument.slice(index + 1) || undefined }];
+    }
     options.push({ name });
   }
   return options;
@@ -84,8 +85,9 @@ export function parseArguments(
       else if (matchesName(option.name, valueNames)) option.value = remainingArgs.at(-1);
     }
   }
-  if (options.some(({ name }) => isUnknown(name)))
+  if (options.some(({ name }) => isUnknown(name))) {
     scope.report('other', 'Use an option that is only known at run time');
+  }
 
   const findOptions = (names: string) => {
     const nameList = splitNames(names);

@@ -60,8 +60,9 @@ async function checkPython(invocation: Invocation): Promise<void> {
   const { args, scope } = invocation;
   const startIndex = args.findIndex((arg) => !/^-([uBIOqsE]+|W\w+)$/.test(arg));
   const [firstArgument, ...otherArgs] = args.slice(startIndex);
-  if (firstArgument === 'manage.py' || firstArgument === './manage.py')
+  if (firstArgument === 'manage.py' || firstArgument === './manage.py') {
     return invocation.checkProgram(['django-admin', ...otherArgs]);
+  }
   if (firstArgument === 'setup.py' && otherArgs.includes('upload')) return PUBLISH_PACKAGE(invocation);
   if (firstArgument !== '-m') return checkInterpreter(invocation);
 

@@ -1,4 +1,4 @@
-import { UNKNOWN } from '../placeholders';
+import { isUnknown, UNKNOWN } from '../placeholders';
 import type { Scope } from '../scope';
 
 /** What a command is predicted to print, for `$(...)`, `xargs` and programs that run their input. */
@@ -26,6 +26,12 @@ export type Rule = (invocation: Invocation) => void | Promise<void>;
 export type RuleTable = Record<string, Rule>;
 
 export const UNKNOWN_OUTPUT: Output = { kind: 'text', text: UNKNOWN };
+
+/** Keeps predicted text visible to the rules, but no longer as all that can arrive. */
+export function markUncertain(output: Output | undefined): Output | undefined {
+  if (output?.kind !== 'text' || isUnknown(output.text)) return output;
+  return { kind: 'text', text: `${output.text}\n${UNKNOWN}` };
+}
 
 export async function readOutput(output: Output = UNKNOWN_OUTPUT): Promise<string> {
   return output.kind === 'text' ? output.text : (await output.listPaths()).join('\n');

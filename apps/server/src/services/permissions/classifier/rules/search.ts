@@ -1,6 +1,6 @@
 import { checkPaths } from '../paths/check-path';
 import { checkRecursiveRead, listRepresentativePaths, type FileFilter } from '../paths/sensitive-files';
-import { isUnknown } from '../placeholders';
+import { isUnknown, ORDINARY_FILES } from '../placeholders';
 import { reportUnsafeOption } from './define-rule';
 import { parseArguments, type ParsedArguments } from './parse-arguments';
 import type { Invocation, Rule, RuleTable } from './rule';
@@ -20,6 +20,14 @@ interface Search {
   filter: FileFilter;
 }
 
+/** Applies the usual filter of a file list, `grep -E '\.(ts|tsx)$'`. Any other pattern could keep every path. */
+function filterByExtension(paths: string[], parsed: ParsedArguments): string[] {
+  const extensions = /^\\\.(?:(\w+)|\(([\w|]+)\))\$$/.exec(parsed.operands[0] ?? '');
+  if (!extensions || !parsed.hasOnly('-E')) return paths;
+  const suffixes = [ORDINARY_FILES, ...(extensions[1] ?? extensions[2] ?? '').split('|')];
+  return paths.filter((filePath) => suffixes.some((suffix) => filePath.endsWith(suffix)));
+}
+
 /** Checks a content search. Only a search that prints matching lines discloses the files under a directory. */
 export async function checkSearch(
   invocation: Invocation,
@@ -33,11 +41,15 @@ export async function checkSearch(
     patternFiles.flatMap(({ value }) => value ?? []),
     'read',
   );
-  if ([...(filter.includeGlobs ?? []), ...(filter.excludeGlobs ?? [])].some(isUnknown))
+  if ([...(filter.includeGlobs ?? []), ...(filter.excludeGlobs ?? [])].some(isUnknown)) {
     reportUnsafeOption(invocation);
+  }
 
   if (files.length === 0 && !isRecursive) {
-    if (input?.kind === 'paths' && parsed.hasOnly('-v -E -F -i -e -w -x -z')) invocation.setOutput(input);
+    if (input?.kind === 'paths' && parsed.hasOnly('-v -E -F -i -e -w -x -z')) {
+      const listPaths = async () => filterByExtension(await input.listPaths(), parsed);
+      invocation.setOutput({ kind: 'paths', listPaths });
+    }
     if (parsed.hasExact('-c')) invocation.setOutput({ kind: 'text', text: '0' });
     return;
   }

@@ -46,5 +46,5 @@ export const SECRET_RULES: RuleTable = {
     'irreversible',
     'Delete a remote resource',
   ]),
-  'scp sftp nc ncat telnet ping dig nslookup': defineExternal('Use the network'),
+  'sftp nc ncat telnet ping dig nslookup': defineExternal('Use the network'),
 };

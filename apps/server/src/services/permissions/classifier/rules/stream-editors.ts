@@ -93,10 +93,12 @@ async function checkAwk(invocation: Invocation): Promise<void> {
     code.includes('/') && program.includes('"') && /system|getline|ENVIRON|\||print.*>/.test(program);
   if (!parsed.hasOnly('-F -v') || isUnknown(program) || hasAmbiguousLiteral || AWK_SIDE_EFFECT.test(code)) {
     scope.report('other', 'Run an awk script that can write files or run commands');
-    for (const [, command = ''] of program.matchAll(/(?:system\s*\(|\|)\s*"([^"]*)"/g))
+    for (const [, command = ''] of program.matchAll(/(?:system\s*\(|\|)\s*"([^"]*)"/g)) {
       await invocation.checkScript(command);
-    for (const [, filePath = ''] of program.matchAll(/[<>]\s*"([^"]*)"/g))
+    }
+    for (const [, filePath = ''] of program.matchAll(/[<>]\s*"([^"]*)"/g)) {
       checkPaths(scope, [filePath], 'use');
+    }
   }
   checkPaths(scope, files, 'read');
 }

@@ -13,8 +13,9 @@ function defineReader(spec: CommandSpec = {}): Rule {
 function defineLineFilter(rule: Rule): Rule {
   return (invocation) => {
     const { args, input } = invocation;
-    if (input?.kind === 'paths' && args.every((arg) => /^(-[nruzV]*\d*|\+?\d+)$/.test(arg)))
+    if (input?.kind === 'paths' && args.every((arg) => /^(-[nruzV]*\d*|\+?\d+)$/.test(arg))) {
       invocation.setOutput(input);
+    }
     return rule(invocation);
   };
 }
@@ -67,8 +68,9 @@ function checkJsonQuery(invocation: Invocation): void {
     /(?<![\w."$-])(str)?env\b(?!\s*:)|\$ENV\b/.test(
       parsed.has('--rawfile --slurpfile') ? args.join(' ') : filter,
     )
-  )
+  ) {
     scope.report('credential', 'Print the environment');
+  }
   const loadsFiles =
     /(?<![\w."$])(import|include|load\w*|eval|system)\s*["(]/.test(filter) || isUnknown(filter);
   if (

@@ -54,8 +54,9 @@ async function checkEnv(invocation: Invocation): Promise<void> {
   const scope = parsed.getValues('-C --chdir').reduce(enterDirectory, invocation.scope);
   if (!parsed.hasOnly('-u --unset -C --chdir')) reportUnsafeOption(invocation);
   const [splitString] = parsed.getValues('-S --split-string');
-  if (splitString !== undefined)
+  if (splitString !== undefined) {
     return invocation.checkScript(`${splitString} ${quoteWords(parsed.operands)}`, scope);
+  }
 
   const words = stripAssignments(invocation, parsed.operands);
   if (words.length === 0) scope.report('credential', 'Print the environment');
@@ -74,15 +75,16 @@ async function checkXargs(invocation: Invocation): Promise<void> {
     attachedValueOptions: '-i',
     stopsAtOperand: true,
   });
-  if (!parsed.hasOnly(`${valueOptions} -0 -r -t -i --null --no-run-if-empty`))
+  if (!parsed.hasOnly(`${valueOptions} -0 -r -t -i --null --no-run-if-empty`)) {
     checkUnknownCommand(invocation);
+  }
 
   const words = parsed.operands.length > 0 ? parsed.operands : ['echo'];
   const text = await readOutput(invocation.input);
   // xargs interprets quotes and backslashes in its input.
   const isSplitPlainly =
     invocation.input?.kind === 'paths' ||
-    !(/['"\\]/.test(text) || parsed.has('-d --delimiter -0 --null -n -L --max-args') || isUnknown(text));
+    !(/['"\\]/.test(text) || parsed.has('-d --delimiter -0 --null -n -L -s --max-args') || isUnknown(text));
   const items = isSplitPlainly ? splitNames(text) : [UNKNOWN, ...splitNames(text.replace(/['"\\]/g, ''))];
   if (!parsed.has('-I -i')) return invocation.checkProgram([...words, ...items]);
 
@@ -98,8 +100,9 @@ export async function checkEmbeddedCommand(invocation: Invocation): Promise<void
   checkUnknownCommand(invocation);
   for (const [index, arg] of args.slice(0, 12).entries()) {
     if (arg.includes(' ')) await invocation.checkScript(arg);
-    else if (/^[a-z/]/.test(arg) && arg !== invocation.program)
+    else if (/^[a-z/]/.test(arg) && arg !== invocation.program) {
       await invocation.checkProgram(args.slice(index));
+    }
   }
 }
 

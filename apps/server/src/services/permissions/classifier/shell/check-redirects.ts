@@ -1,7 +1,8 @@
 import type { Redirection } from 'unbash';
 
 import { checkPaths, formatPath, getPathStats, resolvePath } from '../paths/check-path';
-import { UNKNOWN_OUTPUT, type Output } from '../rules/rule';
+import { isRestorable } from '../paths/query-git';
+import { markUncertain, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
 import type { Scope } from '../scope';
 import { expandToText, expandWord, joinParts, type ExpansionContext } from './expand-word';
 
@@ -11,16 +12,19 @@ interface Redirects {
   input?: Output;
   /** Files whose content standard output replaces. */
   truncatedPaths: string[];
+  /** True when standard output may no longer reach the pipe or substitution around the command. */
+  divertsOutput: boolean;
 }
 
 export async function checkRedirects(
   redirects: readonly Redirection[],
   context: ExpansionContext,
 ): Promise<Redirects> {
-  const result: Redirects = { truncatedPaths: [] };
+  const result: Redirects = { truncatedPaths: [], divertsOutput: false };
   for (const redirect of redirects) {
-    if (redirect.descriptor?.type === 'FileDescriptorVariable')
+    if (redirect.descriptor?.type === 'FileDescriptorVariable') {
       context.scope.report('other', 'Open a file descriptor');
+    }
     if (redirect.type === 'HereDoc') {
       const { parts, text } = redirect.body;
       result.input = { kind: 'text', text: parts ? await joinParts(parts, context) : text };
@@ -30,33 +34,43 @@ export async function checkRedirects(
       result.input = { kind: 'text', text: await expandToText(redirect.target, context) };
     } else {
       const targets = await expandWord(redirect.target, context);
+      const isStandardOutput =
+        redirect.descriptor?.type !== 'FileDescriptor' || redirect.descriptor.value === 1;
+      result.divertsOutput ||= isStandardOutput && redirect.operator !== '<';
       const duplicatesDescriptor = redirect.operator.endsWith('&') && /^(\d+-?|-)$/.test(targets.join(' '));
       if (duplicatesDescriptor) continue;
       checkPaths(context.scope, targets, redirect.operator === '<' ? 'read' : 'write');
       if (redirect.operator.startsWith('<')) result.input = UNKNOWN_OUTPUT;
-      const isStandardOutput =
-        redirect.descriptor?.type !== 'FileDescriptor' || redirect.descriptor.value === 1;
-      if (isStandardOutput && TRUNCATING_OPERATORS.includes(redirect.operator))
+      if (isStandardOutput && TRUNCATING_OPERATORS.includes(redirect.operator)) {
         result.truncatedPaths.push(...targets);
+      }
     }
   }
+  const inputRedirects = redirects.filter(({ operator }) => operator.startsWith('<'));
+  if (inputRedirects.length > 1 || inputRedirects[0]?.descriptor) result.input = markUncertain(result.input);
+  if (inputRedirects.some(({ operator }) => operator === '<&')) result.input = UNKNOWN_OUTPUT;
   return result;
 }
 
-/** Reports a file that loses its content and gets none: `: > file`, and `sort file > file`. */
-export function checkTruncation(
+/** Reports a file that loses its content: `: > file`, `sort file > file` and `git show HEAD:file > file`. */
+export async function checkTruncation(
   scope: Scope,
   truncatedPaths: string[],
   words: string[],
   output?: Output,
-): void {
+): Promise<void> {
+  const printsOldRevision =
+    words[0] === 'git' && words.some((word) => word === 'show' || word === 'cat-file');
   const printsNothing = words.length === 0 || (output?.kind === 'text' && output.text.trim() === '');
   for (const filePath of truncatedPaths) {
     const stats = getPathStats(scope, filePath);
-    if (!stats?.isFile() || stats.size === 0) continue;
     const resolvedPath = resolvePath(scope, filePath);
+    if (resolvedPath === null || !stats?.isFile() || stats.size === 0) continue;
     const isAlsoInput =
       output === undefined && words.slice(1).some((word) => resolvePath(scope, word) === resolvedPath);
     if (printsNothing || isAlsoInput) scope.report('irreversible', `Empty ${formatPath(scope, filePath)}`);
+    if (printsOldRevision && !(await isRestorable(scope, resolvedPath))) {
+      scope.report('irreversible', `Discard uncommitted changes in ${formatPath(scope, filePath)}`);
+    }
   }
 }

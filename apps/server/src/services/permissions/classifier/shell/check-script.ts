@@ -13,7 +13,7 @@ import {
 } from 'unbash';
 
 import { isUnknown, ORDINARY_FILES, UNKNOWN } from '../placeholders';
-import { readOutput, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
+import { markUncertain, readOutput, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
 import { consumeWork, inspectSafely, type Scope } from '../scope';
 import { checkConditional } from './check-conditional';
 import { increaseDepth } from './check-program';
@@ -22,6 +22,7 @@ import { checkSimpleCommand } from './check-simple-command';
 import { checkArithmetic, expandToText, expandWord, type ExpansionContext } from './expand-word';
 import {
   createOutcome,
+  forgetChangedVariables,
   listStates,
   mergeStates,
   setVariable,
@@ -121,8 +122,9 @@ async function visitIf(node: If, state: ShellState, traversal: Traversal): Promi
     finalStates.push(...listStates(await visitBranch(branch.then, condition.onSuccess, state, traversal)));
     remainingStates = condition.onFailure;
   }
-  if (node.else)
+  if (node.else) {
     remainingStates = listStates(await visitBranch(node.else, remainingStates, state, traversal));
+  }
   return createOutcome(mergeStates(finalStates, remainingStates));
 }
 
@@ -148,23 +150,16 @@ async function repeatUntilStable(
   return createOutcome(states);
 }
 
-/** A variable that an iteration changes is unknown to the next, which keeps the number of states small. */
-function forgetChangedVariables(before: ShellState, after: ShellState): ShellState {
-  const variables = [...after.variables].map(([name, value]): [string, string] => {
-    if (value === before.variables.get(name)) return [name, value];
-    return [name, /^\d+$/.test(value) ? '0' : UNKNOWN];
-  });
-  return { ...after, variables: new Map(variables) };
-}
-
 async function visitFor(node: For | Select, state: ShellState, traversal: Traversal): Promise<Outcome> {
   const context = createExpansionContext(state, traversal.scope);
   const values = new Set(node.wordlist ? [] : [UNKNOWN]);
-  for (const word of node.wordlist ?? [])
+  for (const word of node.wordlist ?? []) {
     for (const value of await expandWord(word, context)) values.add(value);
+  }
   checkShellAssignment(context.scope, node.name.value, UNKNOWN);
 
-  return repeatUntilStable(state, traversal, async (states, loopTraversal) => {
+  const initialState = setVariable(state, node.name.value, UNKNOWN);
+  return repeatUntilStable(initialState, traversal, async (states, loopTraversal) => {
     const finalStates: ShellState[] = [];
     for (const value of values.size > 0 ? values : [UNKNOWN]) {
       const boundStates = states.map((current) => setVariable(current, node.name.value, value));
@@ -207,7 +202,7 @@ async function visitInState(node: ShellNode, state: ShellState, traversal: Trave
       return createOutcome([state], (await visitNode(node.body, [state], traversal)).output);
     case 'Redirected': {
       const { input = traversal.input } = await checkRedirects(node.redirects, context);
-      return visitNode(node.command, [state], { ...traversal, input });
+      return { ...(await visitNode(node.command, [state], { ...traversal, input })), output: undefined };
     }
     case 'Case': {
       let states = [state];
@@ -238,7 +233,9 @@ async function visitInState(node: ShellNode, state: ShellState, traversal: Trave
 async function visitNode(node: ShellNode, states: ShellState[], traversal: Traversal): Promise<Outcome> {
   let outcome = createOutcome(states);
   await inspectSafely(traversal.scope, async () => {
-    const innerTraversal = { ...traversal, scope: increaseDepth(traversal.scope) };
+    // The commands of a compound share one input, so what is left of it for each is not known.
+    const input = node.type === 'Command' ? traversal.input : markUncertain(traversal.input);
+    const innerTraversal = { ...traversal, input, scope: increaseDepth(traversal.scope) };
     const outcomes: Outcome[] = [];
     for (const state of states) outcomes.push(await visitInState(node, state, innerTraversal));
     outcome = {
@@ -251,8 +248,11 @@ async function visitNode(node: ShellNode, states: ShellState[], traversal: Trave
 }
 
 function visitScript(script: ParsedScript | undefined, state: ShellState, scope: Scope): Promise<Outcome> {
-  if (script === undefined || script.errors?.length)
+  if (script === undefined || script.errors?.length) {
     scope.reportUnchecked('Run a command that could not be parsed');
+  }
+  // The parser reads a substitution's source again at each level of nesting.
+  if (script) consumeWork(scope, 'steps', Math.floor(((script.end - script.pos) * (scope.depth + 1)) / 50));
   return visitStatements(script?.commands ?? [], [state], { scope });
 }
 
@@ -262,7 +262,6 @@ export async function checkScript(
   scope: Scope,
   positionalArgs: string[] = [],
 ): Promise<void> {
-  consumeWork(scope, 'steps', Math.floor(source.length / 100));
   if (scope.depth > 0 && (isUnknown(source) || source.includes(`/${ORDINARY_FILES}`))) {
     scope.report('other', 'Run a script that is only known at run time');
   }

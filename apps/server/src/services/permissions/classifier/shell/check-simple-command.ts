@@ -51,11 +51,16 @@ export async function checkSimpleCommand(
     const value = await expandAssignment(assignment, { ...context, variables: assignedState.variables });
     assignedState = setVariable(assignedState, assignment.name, value);
     if (name === undefined) checkShellAssignment(scope, assignment.name, value);
-    else if (name !== 'read' || assignment.name !== 'IFS')
+    else if (name !== 'read' || assignment.name !== 'IFS') {
       checkEnvironmentAssignment(scope, assignment.name, value);
+    }
   }
 
-  const { input = pipedInput, truncatedPaths } = await checkRedirects(command.redirects, context);
+  const {
+    input = pipedInput,
+    truncatedPaths,
+    divertsOutput,
+  } = await checkRedirects(command.redirects, context);
   const checkBuiltin = STATEFUL_BUILTINS.get(name ?? '');
   const outcome = checkBuiltin
     ? await checkBuiltin({ args, scope, state, input })
@@ -63,6 +68,6 @@ export async function checkSimpleCommand(
         [name === undefined ? assignedState : state],
         await checkProgram(words, scope, input, checkScript),
       );
-  checkTruncation(scope, truncatedPaths, words, outcome.output);
-  return outcome;
+  await checkTruncation(scope, truncatedPaths, words, outcome.output);
+  return divertsOutput ? { ...outcome, output: undefined } : outcome;
 }

@@ -89,8 +89,9 @@ async function expandParameter(part: ParameterExpansionPart, context: ExpansionC
   await checkNestedExpansions(part, context);
   if (prefix === '#' && index === undefined) return '0';
   const onlyRewritesText = operation?.type === 'Replace' || operation?.type === 'CaseModification';
-  if (!onlyRewritesText || prefix || index)
+  if (!onlyRewritesText || prefix || index) {
     context.scope.report('other', 'Use a value that is only known at run time');
+  }
   return UNKNOWN;
 }
 
@@ -118,8 +119,9 @@ async function expandPart(part: WordPart, context: ExpansionContext): Promise<Fr
     case 'Glob':
     case 'BraceExpansion':
     case 'ExtendedGlob':
-      if (part.type !== 'ExtendedGlob' && !/['"\\$`~]|[<>]\(/.test(part.text))
+      if (part.type !== 'ExtendedGlob' && !/['"\\$`~]|[<>]\(/.test(part.text)) {
         return { kind: 'glob', text: part.text };
+      }
       // In zsh, a qualifier in parentheses can run a command.
       context.scope.report('other', 'Use a file pattern that could not be checked');
       await joinParts(part.parts ?? [], context);

@@ -1,3 +1,4 @@
+import { UNKNOWN } from '../placeholders';
 import type { Output } from '../rules/rule';
 import { WorkLimitError } from '../scope';
 
@@ -41,4 +42,14 @@ export function mergeStates(...stateLists: ShellState[][]): ShellState[] {
 
 export function listStates({ onSuccess, onFailure }: Outcome): ShellState[] {
   return mergeStates(onSuccess, onFailure);
+}
+
+/** A variable that a loop iteration changes is unknown to the next, which keeps the number of states small. */
+export function forgetChangedVariables(before: ShellState, after: ShellState): ShellState {
+  const variables = [...after.variables].map(([name, value]): [string, string] => {
+    if (value === before.variables.get(name)) return [name, value];
+    // A counter stays a number, so that arithmetic on it remains harmless.
+    return [name, /^\d+$/.test(value) && before.variables.get(name) !== UNKNOWN ? '0' : UNKNOWN];
+  });
+  return { ...after, variables: new Map(variables) };
 }

@@ -21,6 +21,7 @@ const HARMLESS_ASSIGNMENTS: [name: RegExp, value: RegExp][] = [
     /^(RUST_(BACKTRACE|LOG|TEST_THREADS)|CARGO_(TERM_COLOR|INCREMENTAL)|CGO_ENABLED|GO(OS|ARCH|MAXPROCS))$/,
     /^[\w=,:-]*$/,
   ],
+  [/^GOFLAGS$/, /^(-(mod|count|tags|buildvcs)=[\w,]+ ?)*$/],
   [/^RUST(DOC)?FLAGS$/, /^-[ADW] ?\w+$/],
   [/^PYTHONPATH$/, /^(\.|(\.\/)?\w+(\/\w+)*)(:(\.|\w+))*$/],
   [

@@ -38,10 +38,12 @@ function defineHistoryQuery(description: string): Rule {
       ...parsed.operands,
       ...parsed.getValues('-L').map((range) => range.replace(/.*:/, '')),
     ]);
-    if (parsed.has('--no-index'))
+    if (parsed.has('--no-index')) {
       for (const operand of parsed.operands) await checkRecursiveRead(scope, operand, {});
-    if (invocation.program === 'git diff' && parsed.hasExact('--name-only'))
-      predictTrackedFiles(invocation, []);
+    }
+    if (invocation.program === 'git diff' && parsed.hasExact('--name-only')) {
+      predictTrackedFiles(invocation, parsed.operands.slice(parsed.separatorIndex ?? Infinity));
+    }
   };
 }
 
@@ -59,8 +61,9 @@ async function checkGitGrep(invocation: Invocation): Promise<void> {
   if (parsed.has('-O --open-files-in-pager')) reportUnsafeOption(invocation);
   const filter = { skipsIgnored: !parsed.has('--no-index --no-exclude-standard') };
   await checkSearch(invocation, { parsed, isRecursive: true, filter });
-  for (const operand of parsed.operands.slice(1))
+  for (const operand of parsed.operands.slice(1)) {
     checkPath(invocation.scope, operand.replace(/.*:/, '') || '.', 'read');
+  }
 }
 
 /** A commit hash or a branch name is predicted as `HEAD`, which is as harmless. */

@@ -18,12 +18,12 @@ function checkBranch(invocation: Invocation): void {
 
   if (parsed.has('-d -D --delete')) scope.report('irreversible', `Delete the branch ${name}`);
   else if (parsed.has('-f -M -C --force')) scope.report('irreversible', `Overwrite the branch ${name}`);
-  else if (parsed.operands.some((operand) => operand.startsWith('+')))
+  else if (parsed.operands.some((operand) => operand.startsWith('+'))) {
     scope.report('other', 'Create a branch whose name starts with +');
-  else if (changesBranch) scope.report('git', 'Change a branch');
-  else if (parsed.operands.length === 0 || parsed.hasExact(LISTING_OPTIONS))
+  } else if (changesBranch) scope.report('git', 'Change a branch');
+  else if (parsed.operands.length === 0 || parsed.hasExact(LISTING_OPTIONS)) {
     scope.report('read', 'List branches');
-  else scope.report('git', `Create the branch ${name}`);
+  } else scope.report('git', `Create the branch ${name}`);
 }
 
 function checkTag(invocation: Invocation): void {
@@ -37,9 +37,9 @@ function checkTag(invocation: Invocation): void {
 
   if (parsed.has('-d --delete')) scope.report('irreversible', `Delete the tag ${name}`);
   else if (parsed.has('-f --force')) scope.report('irreversible', `Overwrite the tag ${name}`);
-  else if (parsed.operands.length === 0 || parsed.hasExact(`${LISTING_OPTIONS} -n`))
+  else if (parsed.operands.length === 0 || parsed.hasExact(`${LISTING_OPTIONS} -n`)) {
     scope.report('read', 'List tags');
-  else scope.report('git', `Create the tag ${name}`);
+  } else scope.report('git', `Create the tag ${name}`);
 }
 
 export const GIT_REF_RULES: RuleTable = {

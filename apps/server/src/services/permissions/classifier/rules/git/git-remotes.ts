@@ -11,16 +11,18 @@ const REMOTE_NAME = /^\w[\w.-]*$/;
 /** A URL or a path, unlike a configured remote, can be any machine or program. */
 function checkRemoteOperands({ scope }: Invocation, operands: string[]): void {
   if (operands.some(isUnknown)) scope.report('other', 'Use a ref that is only known at run time');
-  if (!REMOTE_NAME.test(operands[0] ?? 'origin'))
+  if (!REMOTE_NAME.test(operands[0] ?? 'origin')) {
     scope.report('other', 'Contact a repository that is not a saved remote');
+  }
 }
 
 /** With no remote named, the push can go to any of them. */
 function isForcedByConfig(config: GitConfigEntry[], remote: string | undefined): boolean {
   return config.some(({ key, value }) => {
     const [, remoteName, setting] = /^remote\.(.+)\.(mirror|push)$/.exec(key) ?? [];
-    if (remoteName === undefined || (remote !== undefined && remoteName !== remote.toLowerCase()))
+    if (remoteName === undefined || (remote !== undefined && remoteName !== remote.toLowerCase())) {
       return false;
+    }
     return setting === 'mirror' ? !/^(false|no|off|0)$/i.test(value) : /^(\+|:.)/.test(value);
   });
 }
@@ -45,8 +47,9 @@ export async function checkPush(invocation: Invocation, config: GitConfigEntry[]
   const remoteName = formatName(REMOTE_NAME.test(remote ?? '') ? remote : undefined, 'the remote');
 
   if (isForced) scope.report('force_push', `Overwrite ${branchName} on ${remoteName}`);
-  if (deletedRefspec || parsed.has('-d --delete'))
+  if (deletedRefspec || parsed.has('-d --delete')) {
     scope.report('irreversible', `Delete ${branchName} on ${remoteName}`);
+  }
   if (parsed.has('--prune')) scope.report('irreversible', `Delete branches on ${remoteName}`);
   if (parsed.has('--receive-pack --exec --repo')) reportUnsafeOption(invocation);
   checkRemoteOperands(invocation, parsed.operands);
@@ -68,8 +71,9 @@ function defineFetch(description: string): Rule {
     ) {
       invocation.scope.report('irreversible', 'Overwrite or delete local branches or tags');
     }
-    if (parsed.has('--upload-pack --exec --refmap --stdin -s --strategy --update-head-ok -u'))
+    if (parsed.has('--upload-pack --exec --refmap --stdin -s --strategy --update-head-ok -u')) {
       reportUnsafeOption(invocation);
+    }
     checkRemoteOperands(invocation, parsed.operands);
     invocation.scope.report('git', description);
   };

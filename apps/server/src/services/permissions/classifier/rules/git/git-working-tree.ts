@@ -53,9 +53,9 @@ async function checkCheckout(invocation: Invocation): Promise<void> {
 
 function checkRestore(invocation: Invocation): void {
   const parsed = parseArguments(invocation, { valueOptions: '-s --source' });
-  if (parsed.hasExact('-S --staged') && !parsed.has('-W --worktree --no-staged'))
+  if (parsed.hasExact('-S --staged') && !parsed.has('-W --worktree --no-staged')) {
     invocation.scope.report('git', 'Unstage changes');
-  else reportDiscard(invocation.scope, parsed.operands[0]);
+  } else reportDiscard(invocation.scope, parsed.operands[0]);
 }
 
 function checkReset(invocation: Invocation): void {
@@ -87,8 +87,9 @@ async function checkAdd(invocation: Invocation): Promise<void> {
   if (parsed.has('--pathspec-from-file -e --edit')) reportUnsafeOption(invocation);
   await checkPathspecs(invocation, parsed.operands);
   if (!parsed.has('-f --force')) return;
-  for (const root of parsed.operands.length > 0 ? parsed.operands : ['.'])
+  for (const root of parsed.operands.length > 0 ? parsed.operands : ['.']) {
     await checkRecursiveRead(invocation.scope, root, {});
+  }
 }
 
 const SAVE_STASH = defineCommand('git', 'Stash changes', { operands: 'data', valueOptions: '-m --message' });

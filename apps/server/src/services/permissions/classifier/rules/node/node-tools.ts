@@ -56,8 +56,9 @@ async function checkConcurrently(invocation: Invocation): Promise<void> {
   const parsed = parseArguments(invocation, {
     valueOptions: '-n --names -c --prefix-colors -s --success -p --prefix',
   });
-  if (!parsed.hasOnly('-n --names -c --prefix-colors -s --success -p --prefix -k --kill-others'))
+  if (!parsed.hasOnly('-n --names -c --prefix-colors -s --success -p --prefix -k --kill-others')) {
     reportUnsafeOption(invocation);
+  }
   for (const command of parsed.operands) {
     const pattern = /^(?:npm|pnpm|yarn|bun):(.+)/.exec(command)?.[1];
     await (pattern === undefined
@@ -72,6 +73,13 @@ async function checkNode(invocation: Invocation): Promise<void> {
   if (firstArgument === '--run' && secondArgument !== undefined) {
     return checkPackageScript(invocation, await findCurrentPackage(scope), secondArgument, args.slice(2));
   }
+  const toolName = /^(?:\.\/)?node_modules\/(?:\.bin\/([\w-]+)|([\w-]+)\/(?:bin\/)?\2\.[cm]?js)$/
+    .exec(firstArgument ?? '')
+    ?.findLast(Boolean);
+  if (toolName !== undefined && isNodeTool(toolName)) {
+    return invocation.checkProgram([toolName, ...args.slice(1)]);
+  }
+
   const parsed = parseArguments(invocation, {
     valueOptions: '--import --loader -r --require -e --eval -p --print',
     stopsAtOperand: true,
@@ -135,11 +143,13 @@ export async function checkPackageBinary(invocation: Invocation): Promise<void> 
   if (!isNodeTool(name)) scope.report('other', `Run the package ${formatName(name, 'that is named')}`);
   if (
     !parsed.hasOnly('-y --yes --no --no-install --offline --prefer-offline -q --silent --bun -w --workspace')
-  )
+  ) {
     reportUnsafeOption(invocation);
+  }
   for (const command of parsed.getValues('-c --call')) await invocation.checkScript(command);
-  if (name !== '')
+  if (name !== '') {
     await invocation.checkProgram([name, ...args.filter((arg, index) => index > 0 || arg !== '--')]);
+  }
   scope.report('build', `Run ${formatName(name, 'a package')}`);
 }
 

@@ -136,8 +136,9 @@ async function checkPackageManager(outerInvocation: Invocation): Promise<void> {
   if (builtinRule) return builtinRule(invocation);
   if (command === 'ls' && words.length === 0) return scope.report('read', 'List package scripts');
   if (!isRun && /^(exec|x|dlx)$/.test(command)) return checkPackageBinary(invocation);
-  if (!isRun && program === 'bun' && /^(test|build)$/.test(command))
+  if (!isRun && program === 'bun' && /^(test|build)$/.test(command)) {
     return (command === 'test' ? RUN_TESTS : RUN_BUILD)(invocation);
+  }
 
   const allSelectors = [
     ...selectors,

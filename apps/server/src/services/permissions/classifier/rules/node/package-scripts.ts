@@ -45,8 +45,9 @@ async function listPackages(scope: Scope, directory: string, depth: number): Pro
     : null;
   const packages = ownPackage ? [ownPackage] : [];
   for (const entry of depth < MAX_WORKSPACE_DEPTH ? entries : []) {
-    if (!entry.isDirectory() || /^\.|fixtures/.test(entry.name) || DEPENDENCY_DIRECTORIES.has(entry.name))
+    if (!entry.isDirectory() || /^\.|fixtures/.test(entry.name) || DEPENDENCY_DIRECTORIES.has(entry.name)) {
       continue;
+    }
     packages.push(...(await listPackages(scope, path.join(directory, entry.name), depth + 1)));
   }
   return packages;
@@ -105,6 +106,7 @@ export async function checkMatchingScripts(invocation: Invocation, pattern: stri
   const packages = await findCurrentPackage(invocation.scope);
   const [glob = '', ...args] = pattern.split(' ');
   const names = packages.flatMap(({ scripts }) => Object.keys(scripts)).filter(createGlobMatcher(glob));
-  for (const name of names.length > 0 ? names : [glob])
+  for (const name of names.length > 0 ? names : [glob]) {
     await checkPackageScript(invocation, packages, name, args);
+  }
 }
