@@ -5,6 +5,7 @@ import type { ApiError } from '@pennant/shared';
 import { FastResponse } from 'srvx/node';
 
 import { FAILED_ATTEMPT_WINDOW_SECONDS } from '../services/auth/auth-service';
+import type { JsonBody } from './route';
 
 // no-store keeps transcripts out of proxy caches and the phone's HTTP cache. Clients hold the ETag themselves.
 const COMMON_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
@@ -13,7 +14,7 @@ const MIN_COMPRESSED_LENGTH = 1024;
 /** An empty `json` is a response without a body. */
 export function createResponse(
   status: number,
-  json: string | Buffer<ArrayBuffer>,
+  json: JsonBody,
   headers: Record<string, string> = {},
 ): Response {
   const contentType = json ? { 'content-type': 'application/json; charset=utf-8' } : undefined;
@@ -24,7 +25,7 @@ export function createResponse(
 }
 
 export async function createCompressedResponse(
-  json: string,
+  json: JsonBody,
   headers: Record<string, string>,
   acceptEncoding = '',
 ): Promise<Response> {

@@ -9,7 +9,7 @@ import type { IdempotencyStore } from '../services/idempotency-store';
 import { parseInput } from '../validation';
 import { readJsonBody } from './request-body';
 import { createCompressedResponse, createResponse } from './responses';
-import { type Route, type RouteRequest, SerializedJson } from './route';
+import { type JsonBody, type Route, type RouteRequest, SerializedJson } from './route';
 
 const paramsSchema = z.record(z.string(), idSchema).default({});
 
@@ -23,12 +23,12 @@ function getBearerToken(message: IncomingMessage): string {
   return /^Bearer +(.+)$/i.exec(message.headers.authorization ?? '')?.[1] ?? '';
 }
 
-async function callHandler(route: Route, request: RouteRequest): Promise<string> {
+async function callHandler(route: Route, request: RouteRequest): Promise<JsonBody> {
   const result = await route.handle(request);
   if (result === undefined || route.status === 204) {
     return '';
   }
-  return result instanceof SerializedJson ? result.text : JSON.stringify(result);
+  return result instanceof SerializedJson ? result.body : JSON.stringify(result);
 }
 
 /** Takes a request through authentication, validation, the route's handler and serialization. */
@@ -92,7 +92,7 @@ export class RouteExecutor {
     const json = await this.services.idempotency.executeOnce(
       JSON.stringify([request.deviceId, parseInput(idSchema, idempotencyKey, 'Idempotency-Key')]),
       JSON.stringify([route.name, request.params, request.body]),
-      (requestId) => callHandler(route, { ...request, requestId }),
+      async (requestId) => (await callHandler(route, { ...request, requestId })).toString(),
     );
     return createResponse(status, json);
   }

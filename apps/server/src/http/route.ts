@@ -24,9 +24,12 @@ interface TypedRouteRequest<Name extends EndpointName> extends RequestMetadata {
   body: ParsedField<Name, 'body'>;
 }
 
+/** JSON text, or its UTF-8 bytes. */
+export type JsonBody = string | Buffer<ArrayBuffer>;
+
 /** A response that the service has already serialized. */
 export class SerializedJson {
-  constructor(readonly text: string) {}
+  constructor(readonly body: JsonBody) {}
 }
 
 interface RouteOptions {

@@ -61,7 +61,10 @@ export function createApiClient(url: string, defaultToken: string) {
 
   /** Resolves once connected. The socket closes when the test ends. */
   function connectSocket(token: unknown = defaultToken): Promise<TestSocket> {
-    const socket: TestSocket = io(url, {
+    // Socket.IO would read the URL's path as a namespace.
+    const { origin, pathname } = new URL(`${url}/socket.io/`);
+    const socket: TestSocket = io(origin, {
+      path: pathname,
       auth: { token },
       transports: ['websocket'],
       reconnection: false,
