@@ -256,6 +256,7 @@ CREATE TABLE `usage_entries` (
 	`output_tokens` integer NOT NULL,
 	`cache_read_tokens` integer NOT NULL,
 	`cache_write_tokens` integer NOT NULL,
+	`surcharge_usd` real DEFAULT 0 NOT NULL,
 	`usage_id` text NOT NULL,
 	PRIMARY KEY(`session_id`, `usage_id`),
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
@@ -269,6 +270,7 @@ CREATE TABLE `usage_totals` (
 	`output_tokens` integer NOT NULL,
 	`cache_read_tokens` integer NOT NULL,
 	`cache_write_tokens` integer NOT NULL,
+	`surcharge_usd` real DEFAULT 0 NOT NULL,
 	PRIMARY KEY(`session_id`, `model`, `day`),
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
 );
