@@ -4,7 +4,7 @@ import { parse, type AndOr, type Command, type PipelineNode, type Statement } fr
 
 import { isTestTaskName } from './rules/task-names';
 
-export interface TestRunAnalysis {
+interface TestRunAnalysis {
   isTestRun: boolean;
   /** True when the command exits with 0 only if its tests ran and passed. */
   isExitStatusVisible: boolean;

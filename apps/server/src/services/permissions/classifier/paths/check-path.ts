@@ -19,7 +19,7 @@ const STREAM_PATH = /^(-|\/dev\/(null|stdin|stdout|stderr|fd\/\d+))$/;
 const DISK_DEVICE = /^\/dev\/(r?disk|[shv]d[a-z]|xvd|nvme|mmcblk|mapper|md\d|loop)/;
 const MAX_PATH_LENGTH = 1024;
 
-export function isStreamPath(filePath: string): boolean {
+function isStreamPath(filePath: string): boolean {
   return STREAM_PATH.test(filePath);
 }
 

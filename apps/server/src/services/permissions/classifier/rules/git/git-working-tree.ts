@@ -1,7 +1,7 @@
 import { checkPaths, formatPath, getPathStats } from '../../paths/check-path';
 import { queryGit } from '../../paths/query-git';
 import { checkRecursiveRead } from '../../paths/sensitive-files';
-import { formatName, isUnknown, ORDINARY_FILES } from '../../placeholders';
+import { formatName, isUnknown, ORDINARY_FILES, UNKNOWN } from '../../placeholders';
 import type { Scope } from '../../scope';
 import { defineCommand, defineExternal, defineSubcommands, reportUnsafeOption } from '../define-rule';
 import { parseArguments, type ParsedArguments } from '../parse-arguments';
@@ -46,7 +46,8 @@ async function checkCheckout(invocation: Invocation): Promise<void> {
   checkBranchChange(invocation, parsed, '-B');
   const hasPaths =
     parsed.has('-p --patch --ours --theirs --pathspec-from-file -2 -3') ||
-    operands.length > Math.min(1, separatorIndex ?? 1) ||
+    operands.filter((operand) => operand !== UNKNOWN).length > 1 ||
+    operands.length > (separatorIndex ?? Infinity) ||
     (operands[0] !== undefined && !parsed.has('-b -B') && (await isPathspec(scope, operands[0])));
   if (hasPaths) reportDiscard(scope, operands.at(-1));
 }
