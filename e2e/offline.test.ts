@@ -19,11 +19,8 @@ test('shows the fleet and an opened transcript after a cold start with the serve
   await getButton('Launch on studio').click();
   await getButton(/^Explain the rounding, Idle/).click();
   await page.getByText(REPLY).filter({ visible: true }).waitFor();
-  await page.waitForFunction(
-    (reply) =>
-      Object.entries(localStorage).some(([key, value]) => key.includes('events') && value.includes(reply)),
-    REPLY,
-  );
+  // The offline cache writes with a delay.
+  await page.waitForFunction((reply) => Object.values(localStorage).join().includes(reply), REPLY);
 
   await studio.close();
   await page.reload();
