@@ -1,5 +1,3 @@
-import type { TokenCounts } from '@pennant/shared';
-
 import {
   addPrompt,
   createEmptyRequest,
@@ -10,6 +8,7 @@ import {
   type MockResponse,
   type MockStreamEvent,
   type MockToolCall,
+  type MockUsage,
 } from './mock-script';
 
 type Content = string | { type: string; name?: string; text?: string; content?: Content }[];
@@ -129,7 +128,7 @@ function translateToolCall(toolCall: MockToolCall, body: unknown): ToolUse | Too
   }
 }
 
-function createEvents(body: unknown, response: MockResponse, usage: TokenCounts): MockStreamEvent[] {
+function createEvents(body: unknown, response: MockResponse, usage: MockUsage): MockStreamEvent[] {
   const textBlocks = (response.text ? [response.text] : []).map((text) => ({
     start: { type: 'text', text: '' },
     deltas: splitIntoChunks(text).map((chunk) => ({ type: 'text_delta', text: chunk })),
@@ -155,6 +154,10 @@ function createEvents(body: unknown, response: MockResponse, usage: TokenCounts)
           input_tokens: usage.inputTokens,
           cache_read_input_tokens: usage.cacheReadTokens,
           cache_creation_input_tokens: usage.cacheWriteTokens,
+          cache_creation: {
+            ephemeral_5m_input_tokens: usage.cacheWriteTokens - (usage.cacheWrite1hTokens ?? 0),
+            ephemeral_1h_input_tokens: usage.cacheWrite1hTokens ?? 0,
+          },
           // As in the real API, the output count is a placeholder until message_delta.
           output_tokens: 1,
         },

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AgentType, TokenCounts } from '@pennant/shared';
+import type { AgentType } from '@pennant/shared';
+
+import type { ModelUsage } from '../../src/services/agents/agent-event';
+
+export type MockUsage = Omit<ModelUsage, 'model'>;
 
 export interface MockQuestion {
   text: string;
@@ -34,7 +38,7 @@ export type MockToolCall =
 export interface MockResponse {
   text?: string;
   toolCalls?: MockToolCall[];
-  usage?: Partial<TokenCounts>;
+  usage?: Partial<MockUsage>;
   /** Answers with this HTTP status `count` times, or always, before the rest of the response. */
   httpError?: { status: number; count?: number };
   /** The request stays open until this promise resolves. */
@@ -69,7 +73,7 @@ export type MockScript = (request: MockRequest) => MockResponse[];
 /** One provider's wire format. */
 export interface MockProtocol {
   parseRequest(body: unknown): MockRequest;
-  createEvents(body: unknown, response: MockResponse, usage: TokenCounts): MockStreamEvent[];
+  createEvents(body: unknown, response: MockResponse, usage: MockUsage): MockStreamEvent[];
   createErrorBody(status: number): unknown;
 }
 

@@ -69,6 +69,23 @@ describe.each(['claude', 'codex'] as const)('%s authorization', (agentType) => {
     expect(readRemoteSubject()).toBe('Published');
   });
 
+  test('keeps authorization and the server tools after a resume', async () => {
+    const fixture = await createAgentFixture(agentType);
+    writeAllowRules(fixture);
+    const first = await fixture.startRun();
+    await first.runTurn('First', []);
+    await first.run.close();
+
+    const [{ conversationId }] = first.recorder.getEvents('conversation_started');
+    const { recorder, runTurn } = await fixture.startRun({ conversationId }, DENYING_SINK);
+    await runTurn('Second', [
+      FORCE_PUSH,
+      { toolCalls: [{ type: 'server_tool', name: 'record_finding', input: { text: 'Denied' } }] },
+    ]);
+
+    expect(recorder.actions).toMatchObject([{ kind: 'shell' }, { isServerTool: true }]);
+  });
+
   test('gives the reason for a denial to the model and the transcript', async () => {
     const { startRun, mockModel } = await createAgentFixture(agentType);
     const { recorder, runTurn } = await startRun({}, DENYING_SINK);
@@ -138,6 +155,16 @@ describe.each(['claude', 'codex'] as const)('%s authorization', (agentType) => {
     ]);
     expect(hasFile('early.txt')).toBe(false);
     expect(hasFile('late.txt')).toBe(true);
+  });
+
+  test('shows a proposed plan in the transcript', async () => {
+    const { recorder, runTurn } = await (await createAgentFixture(agentType)).startRun({ planMode: true });
+
+    await runTurn('Design', [{ toolCalls: [{ type: 'plan', plan: '# Add caching\n\nOne step.' }] }]);
+
+    expect(recorder.getDrafts('tool_call')).toMatchObject([
+      { text: '# Add caching\n\nOne step.', payload: { toolKind: 'plan', target: 'Add caching' } },
+    ]);
   });
 
   test('stays in plan mode when the plan is denied', async () => {

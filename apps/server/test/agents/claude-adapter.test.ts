@@ -33,6 +33,16 @@ describe("the user's settings", () => {
     expect(hasFile('created.txt')).toBe(false);
   });
 
+  test('do not lose the plan with a custom plansDirectory', async () => {
+    const { startRun, writeFile } = await createAgentFixture('claude');
+    writeFile('.claude/settings.json', JSON.stringify({ plansDirectory: 'docs/plans' }));
+    const { recorder, runTurn } = await startRun({ planMode: true });
+
+    await runTurn('Design', [{ toolCalls: [{ type: 'plan', plan: '# Plan' }] }]);
+
+    expect(recorder.actions).toMatchObject([{ kind: 'plan', plan: '# Plan' }]);
+  });
+
   test('cause a second authorization when a hook rewrites the command', async () => {
     const { startRun, writeFile } = await createAgentFixture('claude');
     const settings = createHookSettings('PreToolUse', {

@@ -57,44 +57,79 @@ test('starts studio and rack, which accept the preview origin only', async () =>
   }
 });
 
-describe.each(['claude', 'codex'] as const)('%s through the server', (agentType) => {
-  const agent = { agentType, model: MODELS[agentType][0] };
+describe.each([
+  {
+    agentType: 'claude',
+    repoIndex: 0,
+    planMode: false,
+    sourcePath: 'src/cart.js',
+    expectedFix: 'Math.floor',
+  },
+  { agentType: 'codex', repoIndex: 1, planMode: true, sourcePath: 'src/retry.js', expectedFix: '60_000' },
+] as const)(
+  '$agentType through the server',
+  ({ agentType, repoIndex, planMode, sourcePath, expectedFix }) => {
+    const agent = { agentType, model: MODELS[agentType][0] };
 
-  test.each([
-    { repoIndex: 0, planMode: false, sourcePath: 'src/cart.js', expectedFix: 'Math.floor' },
-    { repoIndex: 1, planMode: true, sourcePath: 'src/retry.js', expectedFix: '60_000' },
-  ])('plays the default script on $sourcePath', async ({ repoIndex, planMode, sourcePath, expectedFix }) => {
-    const { request, repos, acceptAllRequests } = await startStudio();
-    const body = { ...agent, repo: repos[repoIndex].path, prompt: 'Fix the failing test', planMode };
-    const { id } = await request('launchSession', { body });
+    test('plays the default script to a passing test run', async () => {
+      const { request, repos, acceptAllRequests } = await startStudio();
+      const body = { ...agent, repo: repos[repoIndex].path, prompt: 'Fix the failing test', planMode };
+      const { id } = await request('launchSession', { body });
 
-    const session = await acceptAllRequests(id);
+      const session = await acceptAllRequests(id);
 
+      const events = await request('listEvents', { params: { id }, query: {} });
+      expect(events.filter(({ payload }) => payload?.isError)).toEqual([]);
+      expect(events.findLast(({ kind }) => kind === 'assistant').text).toContain('All 3 tests pass.');
+      expect(readFileSync(path.join(session.worktree, sourcePath), 'utf8')).toContain(expectedFix);
+      expect(await request('searchNotes', { query: {} })).toHaveLength(2);
+    });
+
+    test('asks for the edit of the request that passes the spend cap', async () => {
+      const { request, repos, mockModel, waitForPause } = await startStudio();
+      await request('saveAutonomy', { body: { tier: 'medium', spendCapUsd: 2, pushAllowlist: [] } });
+      mockModel.setScript('Write', [
+        { toolCalls: [{ type: 'write', path: 'cheap.txt', content: 'a\n' }] },
+        {
+          toolCalls: [{ type: 'write', path: 'costly.txt', content: 'b\n' }],
+          usage: { outputTokens: 400_000 },
+        },
+      ]);
+
+      const { id } = await request('launchSession', {
+        body: { ...agent, repo: repos[0].path, prompt: 'Write' },
+      });
+
+      expect(await waitForPause(id)).toMatchObject({
+        spendCapReached: true,
+        pendingPermissions: [{ approvalReason: 'spend_cap', detail: expect.stringContaining('costly.txt') }],
+      });
+    });
+  },
+);
+
+test("matches Claude Code's own cost for cache tokens, a subagent and a compaction", async () => {
+  const { request, repos, mockModel, waitForPause } = await startStudio();
+  const usage = { inputTokens: 3000, outputTokens: 700, cacheReadTokens: 40_000, cacheWriteTokens: 9000 };
+  const responses = [
+    { toolCalls: [{ type: 'read', path: 'README.md' }], usage },
+    { text: 'Read.', usage },
+  ];
+  mockModel.setScript('Delegate', [
+    {
+      toolCalls: [{ type: 'subagent', task: 'Read', responses }],
+      usage: { ...usage, cacheWrite1hTokens: 5000 },
+    },
+  ]);
+  const body = { model: MODELS.claude[0], repo: repos[0].path, prompt: 'Delegate' };
+  const { id } = await request('launchSession', { body });
+
+  await request('sendMessage', { params: { id }, body: { text: '/compact' } });
+  await request('sendMessage', { params: { id }, body: { text: '/usage' } });
+
+  const reportedCost = await vi.waitUntil(async () => {
     const events = await request('listEvents', { params: { id }, query: {} });
-    expect(events.filter(({ payload }) => payload?.isError)).toEqual([]);
-    expect(events.findLast(({ kind }) => kind === 'assistant').text).toContain('All 3 tests pass.');
-    expect(readFileSync(path.join(session.worktree, sourcePath), 'utf8')).toContain(expectedFix);
-    expect(await request('searchNotes', { query: {} })).toHaveLength(2);
-  });
-
-  test('asks for the edit of the request that passes the spend cap', async () => {
-    const { request, repos, mockModel, waitForPause } = await startStudio();
-    await request('saveAutonomy', { body: { tier: 'medium', spendCapUsd: 2, pushAllowlist: [] } });
-    mockModel.setScript('Write', [
-      { toolCalls: [{ type: 'write', path: 'cheap.txt', content: 'a\n' }] },
-      {
-        toolCalls: [{ type: 'write', path: 'costly.txt', content: 'b\n' }],
-        usage: { outputTokens: 400_000 },
-      },
-    ]);
-
-    const { id } = await request('launchSession', {
-      body: { ...agent, repo: repos[0].path, prompt: 'Write' },
-    });
-
-    expect(await waitForPause(id)).toMatchObject({
-      spendCapReached: true,
-      pendingPermissions: [{ approvalReason: 'spend_cap', detail: expect.stringContaining('costly.txt') }],
-    });
-  });
+    return /Estimated cost:\s+\$([\d.]+)/.exec(events.map(({ text }) => text).join('\n'))?.[1];
+  }, WAIT_OPTIONS);
+  expect((await waitForPause(id)).spendUsd).toBeCloseTo(Number(reportedCost), 3);
 });

@@ -3,6 +3,8 @@ import type { RateLimit, SlashCommand, TokenCounts, TranscriptEventDraft } from 
 export interface ModelUsage extends TokenCounts {
   /** The provider's model id, never an alias. */
   model: string;
+  /** The part of `cacheWriteTokens` that is cached for an hour, which has a higher price. */
+  cacheWrite1hTokens?: number;
 }
 
 export type TurnOutcome =

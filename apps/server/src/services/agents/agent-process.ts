@@ -6,6 +6,8 @@ import which from 'which';
 /** Set in every agent that the server starts, so that the terminal plugin's hooks skip the session. */
 const MANAGED_AGENT_VARIABLE = 'AGENT_LAUNCHED_BY_PENNANT';
 
+export const MODEL_LIST_TIMEOUT_MS = 30_000;
+
 const STDERR_TAIL_LENGTH = 2000;
 const TERMINATION_TIMEOUT_MS = 3000;
 
@@ -18,6 +20,8 @@ interface AgentProcessOptions {
   args: string[];
   cwd?: string;
   env: Record<string, string | undefined>;
+  /** Ends the process after this time. */
+  timeoutMs?: number;
 }
 
 /** An agent program that leads its own process group. */
@@ -28,11 +32,12 @@ export class AgentProcess {
 
   private stderrTail = '';
 
-  constructor({ command, args, cwd, env }: AgentProcessOptions) {
+  constructor({ command, args, cwd, env, timeoutMs }: AgentProcessOptions) {
     this.child = spawn(command, args, {
       cwd,
       env: { ...env, [MANAGED_AGENT_VARIABLE]: '1' },
       detached: true,
+      timeout: timeoutMs,
     });
     this.child.stderr.setEncoding('utf8').on('data', (chunk: string) => {
       this.stderrTail = (this.stderrTail + chunk).slice(-STDERR_TAIL_LENGTH);

@@ -4,7 +4,7 @@ import { PassThrough } from 'node:stream';
 import type { AgentModel } from '@pennant/shared';
 
 import type { AgentAdapter, AgentRun, AgentRunOptions, AgentSink } from '../agent-adapter';
-import { AgentProcess, findProgram } from '../agent-process';
+import { AgentProcess, findProgram, MODEL_LIST_TIMEOUT_MS } from '../agent-process';
 import { convertModels } from './convert-metadata';
 
 /** Undefined selects the binary that the SDK includes. */
@@ -30,7 +30,7 @@ export class ClaudeAdapter implements AgentAdapter {
         strictMcpConfig: true,
         persistSession: false,
         spawnClaudeCodeProcess: (spawnOptions) => {
-          agentProcess = new AgentProcess(spawnOptions);
+          agentProcess = new AgentProcess({ ...spawnOptions, timeoutMs: MODEL_LIST_TIMEOUT_MS });
           return agentProcess.child;
         },
       },

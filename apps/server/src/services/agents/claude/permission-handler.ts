@@ -26,6 +26,8 @@ const HOOK_TIMEOUT_SECONDS = 2_000_000;
 
 /** Settings that outrank the user's and the repository's. */
 const ENFORCED_SETTINGS: Settings = {
+  // Selects the default directory, the only one where a plan may be written without approval.
+  plansDirectory: '',
   env: {
     // Minimal mode runs no hooks.
     CLAUDE_CODE_SIMPLE: '0',

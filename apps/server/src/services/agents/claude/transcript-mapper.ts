@@ -6,7 +6,7 @@ import { isPlanFileAccess } from './create-claude-action';
 import type { DiffContext } from './create-edit-diff';
 import { describeClaudeTool } from './describe-claude-tool';
 import { TaskTracker } from './task-tracker';
-import type { ClaudeToolUse } from './tool-use';
+import { getString, type ClaudeToolUse } from './tool-use';
 
 interface ContentBlock {
   type: string;
@@ -51,6 +51,7 @@ const ABORTED_COMMAND_PATTERN = /Command timed out|\[Request interrupted|Command
 export class ClaudeTranscriptMapper {
   private readonly pendingToolUses = new Map<string, ClaudeToolUse>();
   private readonly taskTracker = new TaskTracker();
+  private writtenPlan = '';
 
   constructor(private readonly context: DiffContext & { plansDirectory: string }) {}
 
@@ -73,14 +74,31 @@ export class ClaudeTranscriptMapper {
       return { kind: 'assistant', text: block.text, payload };
     }
     if (block.type === 'tool_use' && block.id && block.name) {
-      const toolUse = { id: block.id, name: block.name, input: Object(block.input) };
-      if (toolUse.name === 'ToolSearch' || isPlanFileAccess(toolUse, this.context.plansDirectory))
-        return null;
-      this.pendingToolUses.set(toolUse.id, toolUse);
-      if (!parentToolCallId) this.taskTracker.recordToolUse(toolUse);
-      return createToolCallDraft(toolUse.id, describeClaudeTool(toolUse, this.context), parentToolCallId);
+      return this.mapToolUse(
+        { id: block.id, name: block.name, input: Object(block.input) },
+        parentToolCallId,
+      );
     }
     return block.type === 'tool_result' ? this.mapToolResult(block, Object(details.toolUseResult)) : null;
+  }
+
+  private mapToolUse(toolUse: ClaudeToolUse, parentToolCallId?: string): TranscriptEventDraft | null {
+    if (toolUse.name === 'ToolSearch') return null;
+    if (isPlanFileAccess(toolUse, this.context.plansDirectory)) {
+      if (toolUse.name === 'Write') this.writtenPlan = getString(toolUse.input, 'content');
+      return null;
+    }
+    this.pendingToolUses.set(toolUse.id, toolUse);
+    if (!parentToolCallId) this.taskTracker.recordToolUse(toolUse);
+
+    // ExitPlanMode lacks the plan when the same response writes the plan file.
+    const input =
+      toolUse.name === 'ExitPlanMode' ? { plan: this.writtenPlan, ...toolUse.input } : toolUse.input;
+    return createToolCallDraft(
+      toolUse.id,
+      describeClaudeTool({ ...toolUse, input }, this.context),
+      parentToolCallId,
+    );
   }
 
   private mapToolResult(block: ContentBlock, output: StructuredOutput): TranscriptEventDraft | null {

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ModelUsage as ClaudeModelTotals } from '@anthropic-ai/claude-agent-sdk/core';
-import type { TokenCounts } from '@pennant/shared';
 
 import type { AgentEvent, ModelUsage } from '../agent-event';
 
-const TOKEN_FIELDS = ['inputTokens', 'outputTokens', 'cacheReadTokens', 'cacheWriteTokens'] as const;
+const TOKEN_FIELDS = [
+  'inputTokens',
+  'outputTokens',
+  'cacheReadTokens',
+  'cacheWriteTokens',
+  'cacheWrite1hTokens',
+] as const;
+
+type ClaudeUsage = Required<ModelUsage>;
 
 /** The `usage` of a Messages API response. */
 export interface MessageUsage {
@@ -13,15 +20,17 @@ export interface MessageUsage {
   output_tokens?: number | null;
   cache_read_input_tokens?: number | null;
   cache_creation_input_tokens?: number | null;
+  cache_creation?: { ephemeral_1h_input_tokens: number } | null;
 }
 
-export function toModelUsage(model: string, usage: MessageUsage): ModelUsage {
+export function toModelUsage(model: string, usage: MessageUsage): ClaudeUsage {
   return {
     model,
     inputTokens: usage.input_tokens ?? 0,
     outputTokens: usage.output_tokens ?? 0,
     cacheReadTokens: usage.cache_read_input_tokens ?? 0,
     cacheWriteTokens: usage.cache_creation_input_tokens ?? 0,
+    cacheWrite1hTokens: usage.cache_creation?.ephemeral_1h_input_tokens ?? 0,
   };
 }
 
@@ -30,9 +39,9 @@ export function toModelUsage(model: string, usage: MessageUsage): ModelUsage {
  * that: compaction and other requests that it does not stream.
  */
 export class UsageLedger {
-  private readonly usageByMessageId = new Map<string, ModelUsage>();
+  private readonly usageByMessageId = new Map<string, ClaudeUsage>();
   /** The totals that a resumed conversation started with, and the remainders reported since. Null when unknown. */
-  private accountedUsage: ModelUsage[] | null = null;
+  private accountedUsage: ClaudeUsage[] | null = null;
 
   constructor(private readonly emit: (event: AgentEvent) => void) {}
 
@@ -43,7 +52,7 @@ export class UsageLedger {
   }
 
   /** A request is reported several times, and its counts only grow. Returns the counts so far. */
-  recordRequest(messageId: string, reportedUsage: ModelUsage): ModelUsage {
+  recordRequest(messageId: string, reportedUsage: ClaudeUsage): ClaudeUsage {
     const previous = this.usageByMessageId.get(messageId);
     const usage = { ...reportedUsage };
     for (const field of TOKEN_FIELDS) usage[field] = Math.max(usage[field], previous?.[field] ?? 0);
@@ -75,16 +84,17 @@ export class UsageLedger {
   }
 }
 
-function convertTotals(totals: Record<string, ClaudeModelTotals>): ModelUsage[] {
+function convertTotals(totals: Record<string, ClaudeModelTotals>): ClaudeUsage[] {
   return Object.entries(totals).map(([model, total]) => ({
     model: model.replace(/\[1m\]$/, ''),
     inputTokens: total.inputTokens,
     outputTokens: total.outputTokens,
     cacheReadTokens: total.cacheReadInputTokens,
     cacheWriteTokens: total.cacheCreationInputTokens,
+    cacheWrite1hTokens: total.cacheCreationEphemeral1hInputTokens ?? 0,
   }));
 }
 
-function sumField(usages: ModelUsage[], field: keyof TokenCounts, model?: string): number {
+function sumField(usages: ClaudeUsage[], field: (typeof TOKEN_FIELDS)[number], model?: string): number {
   return usages.reduce((sum, usage) => (!model || usage.model === model ? sum + usage[field] : sum), 0);
 }

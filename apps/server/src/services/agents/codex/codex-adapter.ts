@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import type { AgentModel } from '@pennant/shared';
 
 import type { AgentAdapter, AgentRun, AgentRunOptions, AgentSink } from '../agent-adapter';
-import { findProgram } from '../agent-process';
+import { findProgram, MODEL_LIST_TIMEOUT_MS } from '../agent-process';
 import { HookServer } from './hook-server';
 
 /** Drives the user's Codex through `codex app-server`. */
@@ -20,6 +20,7 @@ export class CodexAdapter implements AgentAdapter {
       configOverrides: [],
       workingDirectory: tmpdir(),
       environment,
+      timeoutMs: MODEL_LIST_TIMEOUT_MS,
     });
     try {
       await connection.initialize();

@@ -14,6 +14,7 @@ interface ConnectionOptions {
   configOverrides: string[];
   workingDirectory: string;
   environment: Record<string, string>;
+  timeoutMs?: number;
 }
 
 /** A `codex app-server` process and the JSON-RPC connection over its standard streams. */
@@ -24,12 +25,19 @@ export class CodexConnection {
 
   private readonly rpc: JSONRPCServerAndClient;
 
-  constructor({ executablePath, configOverrides, workingDirectory, environment }: ConnectionOptions) {
+  constructor({
+    executablePath,
+    configOverrides,
+    workingDirectory,
+    environment,
+    timeoutMs,
+  }: ConnectionOptions) {
     this.process = new AgentProcess({
       command: executablePath,
       args: ['app-server', ...configOverrides.flatMap((override) => ['-c', override])],
       cwd: workingDirectory,
       env: environment,
+      timeoutMs,
     });
     const { stdin, stdout } = this.process.child;
     const options = { errorListener: (_message: string, error: unknown) => this.abort(error) };

@@ -77,8 +77,7 @@ export class CodexRun implements AgentRun {
 
   sendMessage(message: AgentMessage): Promise<void> {
     this.turnTracker.begin();
-    this.retryCount = 0;
-    this.hasReportedRetry = false;
+    this.resetRetries();
     return this.turnTracker.runTask(async () => {
       await this.initialized;
       if (message.text.trim() === `/${COMPACT_COMMAND.name}`) {
@@ -173,6 +172,7 @@ export class CodexRun implements AgentRun {
 
   private handleItemCompletion({ threadId, item }: ServerParams['item/completed']): void {
     this.transcript.handleItemCompletion(threadId, item);
+    if (item.type !== 'userMessage') this.resetRetries();
     const subagent = getSpawnedSubagent(item);
     if (item.type === 'userMessage' && threadId === this.threadId && !this.isResumable) {
       // Codex stores a thread only once it has a message.
@@ -220,6 +220,11 @@ export class CodexRun implements AgentRun {
     this.reportRetry(error);
     await setTimeout(delayMs, undefined, { signal: this.turnTracker.signal });
     await this.continueTurn('The model request failed. Continue.');
+  }
+
+  private resetRetries(): void {
+    this.retryCount = 0;
+    this.hasReportedRetry = false;
   }
 
   private reportRetry(error: TurnError): void {

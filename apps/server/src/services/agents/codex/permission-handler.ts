@@ -71,8 +71,9 @@ export class CodexPermissionHandler {
 
     // Without this pause, a model that calls tools from a script would poll it while the user decides.
     await connection.sendRequest('thread/increment_elicitation', { threadId });
-    const authorization = await this.authorizeAction(threadId, action);
-    await connection.sendRequest('thread/decrement_elicitation', { threadId });
+    const authorization = await this.authorizeAction(threadId, action).finally(() =>
+      connection.sendRequest('thread/decrement_elicitation', { threadId }),
+    );
 
     if (authorization.isAllowed && action.kind === 'shell') {
       this.allowedCommandsByCallId.set(action.toolCallId, action.command);
