@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AgentModel, TokenCounts } from '@pennant/shared';
+import type { AgentModel } from '@pennant/shared';
 
 import type {
   AgentAdapter,
@@ -9,7 +9,7 @@ import type {
   AgentRunOptions,
   AgentSink,
 } from '../../src/services/agents/agent-adapter';
-import type { TurnOutcome } from '../../src/services/agents/agent-event';
+import type { ModelUsage, TurnOutcome } from '../../src/services/agents/agent-event';
 
 /** The price library lists it at $1 for input, $5 for output, $0.10 and $1.25 for the cache. */
 export const FAKE_MODEL = 'claude-haiku-4-5';
@@ -63,7 +63,7 @@ export class FakeAgentRun implements AgentRun {
     this.sink.handleEvent({ type: 'transcript_event', event: { kind: 'assistant', text } });
   }
 
-  reportUsage(tokens: Partial<TokenCounts>, { usageId = String(randomUUID()), model = FAKE_MODEL } = {}) {
+  reportUsage(tokens: Partial<ModelUsage>, { usageId = String(randomUUID()), model = FAKE_MODEL } = {}) {
     const usage = {
       model,
       inputTokens: 0,

@@ -22,6 +22,26 @@ test('counts a repeated usageId once, with cache tokens at their own prices', as
   expect((await server.getSession(id)).spendUsd).toBeCloseTo(1 + 0.1 + 1.25 + 5, 9);
 });
 
+test('prices the one-hour cache at its own rate', async () => {
+  const { server, id, run } = await startCappedSession();
+
+  run.reportUsage({ cacheWriteTokens: 2 * MILLION, cacheWrite1hTokens: MILLION });
+
+  expect((await server.getSession(id)).spendUsd).toBeCloseTo(1.25 + 2, 9);
+});
+
+test('prices a long prompt at its higher rate, and shorter ones of the same sum at the base rate', async () => {
+  const { server, run } = await startCappedSession();
+
+  // The library lists the model at $3 for input, and $6 in a prompt of more than 200,000 tokens.
+  for (const inputTokens of [300_000, 150_000, 150_000]) {
+    run.reportUsage({ inputTokens }, { model: 'claude-sonnet-4-5' });
+  }
+
+  const { records } = await server.request('getUsage', { query: {} });
+  expect(records).toMatchObject([{ costUsd: expect.closeTo(0.3 * 6 + 0.3 * 3, 9) }]);
+});
+
 test('reports reaching the cap once', async () => {
   const { server, id, run } = await startCappedSession();
 

@@ -15,6 +15,8 @@ function createUsageColumns() {
     outputTokens: integer('output_tokens').notNull(),
     cacheReadTokens: integer('cache_read_tokens').notNull(),
     cacheWriteTokens: integer('cache_write_tokens').notNull(),
+    /** What the price library charges beyond its base prices. It depends on each request, not on the sums. */
+    surchargeUsd: real('surcharge_usd').notNull().default(0),
   };
 }
 

@@ -1,17 +1,9 @@
-import {
-  ApiError,
-  calculateCostUsd,
-  isSpendCapReached,
-  type Session,
-  type SessionStatus,
-  sumTokens,
-} from '@pennant/shared';
+import { ApiError, isSpendCapReached, type Session, type SessionStatus, sumTokens } from '@pennant/shared';
 
-import type { ModelUsage } from '../agents/agent-event';
 import type { AutonomyStore } from '../autonomy/autonomy-store';
 import { toInlinePermissionRequest } from '../permissions/to-permission-request';
 import type { ServiceContext } from '../service-context';
-import type { PriceTable } from '../usage/price-table';
+import type { PriceTable, UsageTotal } from '../usage/price-table';
 import { prepareViewQueries } from './session-view-queries';
 
 interface SessionViewsDependencies extends Pick<ServiceContext, 'database' | 'machineId'> {
@@ -29,6 +21,13 @@ function groupBySessionId<Row extends { sessionId: string }>(rows: Row[]): Map<s
   return groups;
 }
 
+function createJsonArray(elements: Buffer[]): Buffer<ArrayBuffer> {
+  const comma = Buffer.from(',');
+  const chunks: Buffer[] = [Buffer.from('[')];
+  elements.forEach((element, index) => (index === 0 ? chunks.push(element) : chunks.push(comma, element)));
+  return Buffer.concat([...chunks, Buffer.from(']')]);
+}
+
 function getWaitingStatus(permissionCount: number, questionCount: number): SessionStatus | null {
   if (permissionCount > 0) {
     return 'waiting_permission';
@@ -36,12 +35,12 @@ function getWaitingStatus(permissionCount: number, questionCount: number): Sessi
   return questionCount > 0 ? 'waiting_answer' : null;
 }
 
-/** Builds each `Session` as clients see it. Every phone polls the list, so it is cached as JSON. */
+/** Builds each `Session` as clients see it. Every phone polls the list, so it is cached as encoded JSON. */
 export class SessionViews {
   private readonly queries: ReturnType<typeof prepareViewQueries>;
-  private readonly jsonBySessionId = new Map<string, string>();
+  private readonly jsonBySessionId = new Map<string, Buffer>();
   private listedIds: string[] | null = null;
-  private listJson: string | null = null;
+  private listJson: Buffer<ArrayBuffer> | null = null;
   private version = 0;
 
   constructor(private readonly dependencies: SessionViewsDependencies) {
@@ -81,13 +80,13 @@ export class SessionViews {
   }
 
   /** The sessions that are not archived, newest first. */
-  getListJson(): string {
+  getListJson(): Buffer<ArrayBuffer> {
     if (this.listJson === null) {
       const sessionIds = (this.listedIds ??= this.queries.listedIds.all().map(({ id }) => id));
       for (const session of this.getSessions(sessionIds.filter((id) => !this.jsonBySessionId.has(id)))) {
-        this.jsonBySessionId.set(session.id, JSON.stringify(session));
+        this.jsonBySessionId.set(session.id, Buffer.from(JSON.stringify(session)));
       }
-      this.listJson = `[${sessionIds.map((id) => this.jsonBySessionId.get(id)).join(',')}]`;
+      this.listJson = createJsonArray(sessionIds.flatMap((id) => this.jsonBySessionId.get(id) ?? []));
     }
     return this.listJson;
   }
@@ -113,14 +112,14 @@ export class SessionViews {
     this.listedIds = null;
   }
 
-  private calculateSpend(totals: ModelUsage[], sessionSpendCapUsd: number | null) {
+  private calculateSpend(totals: UsageTotal[], sessionSpendCapUsd: number | null) {
     const { autonomy, priceTable } = this.dependencies;
     let spendUsd = 0;
     let unpricedModel: string | null = null;
     for (const total of totals) {
-      const price = priceTable.getPrice(total.model);
-      if (price) {
-        spendUsd += calculateCostUsd(total, price);
+      const costUsd = priceTable.estimateCostUsd(total);
+      if (costUsd !== null) {
+        spendUsd += costUsd;
       } else if (sumTokens(total) > 0) {
         unpricedModel = total.model;
       }

@@ -1,30 +1,12 @@
-import type * as PriceLibrary from '@pydantic/genai-prices';
-import type { ModelPrice, PriceOverride } from '@pennant/shared';
+import { calculateCostUsd, type ModelPrice, type PriceOverride, type TokenCounts } from '@pennant/shared';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { modelPrices } from '../../db/schema/usage';
 
-function getBasePrice(price: PriceLibrary.ModelPrice[string]): number | undefined {
-  return typeof price === 'object' ? price.base : price;
-}
-
-function findLibraryPrice(library: typeof PriceLibrary, model: string): ModelPrice | undefined {
-  const prices = library.calcPrice({}, model)?.model_price;
-  const inputUsd = getBasePrice(prices?.input_mtok);
-  const outputUsd = getBasePrice(prices?.output_mtok);
-  if (inputUsd === undefined || outputUsd === undefined) {
-    return undefined;
-  }
-  return {
-    model,
-    source: 'library',
-    inputUsd,
-    outputUsd,
-    // A provider without a separate cache price bills those tokens as input.
-    cacheReadUsd: getBasePrice(prices?.cache_read_mtok) ?? inputUsd,
-    cacheWriteUsd: getBasePrice(prices?.cache_write_mtok) ?? inputUsd,
-  };
+export interface UsageTotal extends TokenCounts {
+  model: string;
+  surchargeUsd: number;
 }
 
 /** The price of each model: the user's override, else the library's. */
@@ -39,8 +21,12 @@ export class PriceTable {
     this.pricesByModel = this.readPrices();
   }
 
-  getPrice(model: string): ModelPrice | undefined {
-    return this.pricesByModel.get(model);
+  /** Returns null for a model without a price. The user's override replaces the surcharges too. */
+  estimateCostUsd(total: UsageTotal): number | null {
+    const price = this.pricesByModel.get(total.model);
+    return price
+      ? calculateCostUsd(total, price) + (price.source === 'library' ? total.surchargeUsd : 0)
+      : null;
   }
 
   listPrices(): ModelPrice[] {
@@ -48,11 +34,11 @@ export class PriceTable {
   }
 
   /** Copies the library's price for `model`, once per process, so that a library upgrade takes effect. */
-  importLibraryPrice(library: typeof PriceLibrary, model: string): void {
+  importLibraryPrice(model: string, findLibraryPrice: (model: string) => ModelPrice | undefined): void {
     if (this.importedModels.has(model)) {
       return;
     }
-    const price = findLibraryPrice(library, model);
+    const price = findLibraryPrice(model);
     if (price) {
       this.savePrice(price);
     }

@@ -1,4 +1,4 @@
-import { calculateCostUsd, sumTokens, type TokenCounts, type UsageReport } from '@pennant/shared';
+import { sumTokens, type UsageReport } from '@pennant/shared';
 import { and, eq, gte, sql, sum } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
@@ -30,12 +30,18 @@ export class UsageService {
 
   /** Loads the price library first, so that each report is priced before the next action is evaluated. */
   async createRecorder(sessionId: string): Promise<UsageRecorder> {
-    const library = await import('@pydantic/genai-prices');
+    const { calculateSurchargeUsd, findLibraryPrice } = await import('./library-prices');
     const { priceTable, views, transcripts } = this.dependencies;
     return (usageId, usage, at = new Date()) => {
-      priceTable.importLibraryPrice(library, usage.model);
+      priceTable.importLibraryPrice(usage.model, findLibraryPrice);
       const wasCapReached = views.getSession(sessionId).spendCapReached;
-      this.saveEntry({ ...usage, sessionId, usageId, day: formatCalendarDay(at) });
+      this.saveEntry({
+        ...usage,
+        surchargeUsd: calculateSurchargeUsd(usage),
+        sessionId,
+        usageId,
+        day: formatCalendarDay(at),
+      });
       if (!wasCapReached && views.getSession(sessionId).spendCapReached) {
         transcripts.appendSystemEvent(sessionId, { code: 'spend_cap_reached' });
       }
@@ -56,6 +62,7 @@ export class UsageService {
         outputTokens: sum(usageTotals.outputTokens).mapWith(Number),
         cacheReadTokens: sum(usageTotals.cacheReadTokens).mapWith(Number),
         cacheWriteTokens: sum(usageTotals.cacheWriteTokens).mapWith(Number),
+        surchargeUsd: sum(usageTotals.surchargeUsd).mapWith(Number),
       })
       .from(usageTotals)
       .innerJoin(sessions, eq(sessions.id, usageTotals.sessionId))
@@ -66,8 +73,8 @@ export class UsageService {
     const records = rows
       .filter((row) => sumTokens(row) > 0)
       .map((row) => {
-        const price = priceTable.getPrice(row.model);
-        return { ...row, machineId, costUsd: price ? calculateCostUsd(row, price) : 0 };
+        const { surchargeUsd, ...record } = row;
+        return { ...record, machineId, costUsd: priceTable.estimateCostUsd(row) ?? 0 };
       });
     return { records, prices: priceTable.listPrices() };
   }
@@ -94,13 +101,14 @@ export class UsageService {
 
   private addToTotals(entry: UsageEntry, sign: 1 | -1): void {
     const { sessionId, model, day } = entry;
-    const change: TokenCounts = {
+    const change = {
       inputTokens: sign * entry.inputTokens,
       outputTokens: sign * entry.outputTokens,
       cacheReadTokens: sign * entry.cacheReadTokens,
       cacheWriteTokens: sign * entry.cacheWriteTokens,
+      surchargeUsd: sign * entry.surchargeUsd,
     };
-    const addChange = (column: keyof TokenCounts) => sql`${usageTotals[column]} + ${change[column]}`;
+    const addChange = (column: keyof typeof change) => sql`${usageTotals[column]} + ${change[column]}`;
     this.dependencies.database
       .insert(usageTotals)
       .values({ sessionId, model, day, ...change })
@@ -111,6 +119,7 @@ export class UsageService {
           outputTokens: addChange('outputTokens'),
           cacheReadTokens: addChange('cacheReadTokens'),
           cacheWriteTokens: addChange('cacheWriteTokens'),
+          surchargeUsd: addChange('surchargeUsd'),
         },
       })
       .run();
