@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
 
 import type { DevServer } from '../../apps/server/dev/start-dev-servers';
 import { createSessionClient } from '../../apps/server/test/sessions/session-client';
@@ -13,9 +14,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
-export function createDevSessionClient({ baseUrl, token, repos }: DevServer) {
+export function createDevSessionClient({ baseUrl, token, repos: [repo] }: DevServer) {
+  expect.assert(repo);
   return createSessionClient(createApiClient(baseUrl, token), {
-    repo: repos[0].path,
+    repo: repo.path,
     model: 'claude-sonnet-5-6',
   });
 }

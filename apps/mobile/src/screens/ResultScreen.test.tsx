@@ -2,7 +2,8 @@ import { ApiError } from '@pennant/shared';
 import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/support/render-screen';
-import { createSessionServer, pressButton } from '../../test/support/render-session';
+import { pressControl } from '../../test/support/press-control';
+import { createSessionServer } from '../../test/support/render-session';
 import { ResultScreen } from './ResultScreen';
 
 const WORKTREE_STATE = {
@@ -73,7 +74,7 @@ test('shows the test command that the grade rests on', async () => {
     testEvidence: { command: 'npm test', outcome: 'passed', at: '2027-01-10T09:00:00.000Z' },
   });
 
-  await pressButton(/Grade B/);
+  await pressControl('button', /Grade B/);
 
   expect(await screen.findByText('npm test')).toBeOnTheScreen();
 });
@@ -103,7 +104,7 @@ test('loads the diff of a file when it is expanded', async () => {
     hunks,
   }));
 
-  await pressButton(/cart/);
+  await pressControl('button', /cart/);
 
   expect(await screen.findByLabelText('Added line 41: return total;')).toBeOnTheScreen();
 });
@@ -112,8 +113,8 @@ test('offers Push after a commit', async () => {
   const server = await renderResult();
   server.handle('commitChanges', () => ({ ...RESULT, worktreeState: COMMITTED_STATE }));
 
-  await pressButton('Commit');
-  await pressButton('Commit changes');
+  await pressControl('button', 'Commit');
+  await pressControl('button', 'Commit changes');
 
   expect(await screen.findByRole('button', { name: 'Push' })).toBeOnTheScreen();
 });
@@ -124,7 +125,7 @@ test('reports a rejected push', async () => {
     throw new ApiError('push_rejected', 'non-fast-forward');
   });
 
-  await pressButton('Push');
+  await pressControl('button', 'Push');
 
   expect(await screen.findByText(/remote/i)).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import { ApiError } from '@pennant/shared';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSessionServer, pressButton } from '../../test/support/render-session';
+import { pressControl } from '../../test/support/press-control';
+import { createSessionServer } from '../../test/support/render-session';
 
 const CAPPED_SESSION = { spendUsd: 2.07, spendCapUsd: 2, spendCapReached: true };
 
 async function chooseMenuItem(name) {
-  await pressButton('Session menu');
-  await pressButton(name);
+  await pressControl('button', 'Session menu');
+  await pressControl('button', name);
 }
 
 test('shows the cap banner when spend passes the cap', async () => {
@@ -25,9 +26,9 @@ test('removes the cap banner after raising the cap for this run', async () => {
   server.handle('updateSession', ({ body }) => updateSession({ ...body, spendCapReached: false }));
   await renderSession();
 
-  await pressButton('Raise');
+  await pressControl('button', 'Raise');
   fireEvent.changeText(await screen.findByLabelText('New cap'), '7,50');
-  await pressButton('Raise for this run');
+  await pressControl('button', 'Raise for this run');
 
   await waitFor(() => expect(screen.queryByText(/Cap reached/)).toBeNull());
   expect(server.sessions[0].spendCapUsd).toBe(7.5);
@@ -36,9 +37,9 @@ test('removes the cap banner after raising the cap for this run', async () => {
 test('refuses a new cap below the current spend', async () => {
   await createSessionServer(CAPPED_SESSION).renderSession();
 
-  await pressButton('Raise');
+  await pressControl('button', 'Raise');
   fireEvent.changeText(await screen.findByLabelText('New cap'), '2.05');
-  await pressButton('Raise for this run');
+  await pressControl('button', 'Raise for this run');
 
   expect(await screen.findByText('Enter more than the $2.07 already spent.')).toBeOnTheScreen();
 });
@@ -57,7 +58,7 @@ test('turns on the gate from the menu', async () => {
   server.handle('setSessionGate', ({ body }) => updateSession({ gateEnabled: body.enabled }));
   await renderSession();
 
-  await pressButton('Session menu');
+  await pressControl('button', 'Session menu');
   fireEvent.press(await screen.findByRole('switch', { name: /Gate/ }));
 
   expect(await screen.findByText(/Gate on/)).toBeOnTheScreen();
@@ -69,7 +70,7 @@ test('stops the session after a confirmation', async () => {
   await renderSession();
 
   await chooseMenuItem('Stop');
-  await pressButton('Stop session');
+  await pressControl('button', 'Stop session');
 
   expect(await screen.findByText('Stopped')).toBeOnTheScreen();
 });
@@ -80,7 +81,7 @@ test('shows the resume command after handing the session to the desk', async () 
   await renderSession();
 
   await chooseMenuItem('Continue at the desk');
-  await pressButton('Hand over');
+  await pressControl('button', 'Hand over');
 
   expect(await screen.findByText('claude --resume abc')).toBeOnTheScreen();
 });
@@ -96,9 +97,9 @@ test('asks about ignored files before archiving', async () => {
 
   await chooseMenuItem('Archive');
   await screen.findByText('Archive this session?');
-  await pressButton('Archive');
+  await pressControl('button', 'Archive');
   await screen.findByText('.env');
-  await pressButton('Keep them');
+  await pressControl('button', 'Keep them');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Tabs'));
   expect(server.getRequests('archiveSession')[1].body).toEqual({ ignoredFiles: 'keep' });

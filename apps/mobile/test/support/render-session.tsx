@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SessionScreen } from '../../src/screens/SessionScreen';
 import { FakeBackend } from './fake-backend';
@@ -31,10 +31,4 @@ export function createSessionServer(sessionOverrides = {}, storedEvents = []) {
   }
 
   return { backend, server, updateSession, renderSession };
-}
-
-/** Waits until the button exists and is enabled, then presses it. */
-export async function pressButton(name) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await userEvent.press(screen.getByRole('button', { name }));
 }

@@ -23,6 +23,7 @@ import { SlashSuggestions } from './SlashSuggestions';
 
 /** Leaves room for a request card between the header and the keyboard of the smallest phone. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.15;
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 360;
 
 interface ComposerProps {
   serverId: string;
@@ -33,7 +34,8 @@ interface ComposerProps {
 
 export function Composer({ serverId, session, machineName, onSent }: ComposerProps) {
   const { t } = useTranslation(['session', 'common']);
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const { width, height, fontScale } = useWindowDimensions();
+  const maxHeight = height * MAX_WINDOW_HEIGHT_FRACTION;
   const composer = useComposer(serverId, session.id, onSent);
   const { text, isShellMode, attachments, isSending, error } = composer;
   const [isConfirmingCommand, setIsConfirmingCommand] = useState(false);
@@ -49,6 +51,7 @@ export function Composer({ serverId, session, machineName, onSent }: ComposerPro
   const isAvailable = isShellMode || session.acceptsFollowUp;
   const canSend = isAvailable && textSchema.safeParse(text).success;
   const slashQuery = isShellMode ? null : getSlashQuery(text);
+  const label = t(isShellMode ? 'composer.shellLabel' : 'composer.messageLabel');
   const messagePlaceholder = t(
     session.status === 'running' ? 'composer.queuePlaceholder' : 'composer.messagePlaceholder',
   );
@@ -97,8 +100,10 @@ export function Composer({ serverId, session, machineName, onSent }: ComposerPro
             multiline
             isLabelHidden
             isCode={isShellMode}
-            label={t(isShellMode ? 'composer.shellLabel' : 'composer.messageLabel')}
-            placeholder={isShellMode ? t('composer.shellLabel') : messagePlaceholder}
+            label={label}
+            placeholder={
+              isShellMode || width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER ? label : messagePlaceholder
+            }
             value={text}
             onChangeText={composer.setText}
             editable={isAvailable}

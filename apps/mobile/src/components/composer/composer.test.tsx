@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSessionServer, pressButton } from '../../../test/support/render-session';
+import { pressControl } from '../../../test/support/press-control';
+import { createSessionServer } from '../../../test/support/render-session';
 
 const QUEUED_MESSAGE = {
   id: 'message-1',
@@ -29,7 +30,7 @@ test('clears the draft once the server has stored the follow-up', async () => {
   await renderSession();
 
   typeMessage('Add a test');
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 
   await waitForMessageText('');
   expect(server.getRequests('sendMessage')[0].body.text).toBe('Add a test');
@@ -41,7 +42,7 @@ test('keeps text typed while the follow-up is in flight', async () => {
   server.handle('sendMessage', () => new Promise((resolve) => (resolveResponse = resolve)));
   await renderSession();
   typeMessage('Add a test');
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 
   typeMessage('Add a test and docs');
   resolveResponse(QUEUED_MESSAGE);
@@ -54,11 +55,11 @@ test('retries a failed follow-up with the same idempotency key', async () => {
   await renderSession();
   server.availability = 'refused';
   typeMessage('Add a test');
-  await pressButton('Send');
+  await pressControl('button', 'Send');
   await screen.findByText('Not sent. ');
 
   server.availability = 'online';
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 
   await waitForMessageText('');
   const keys = server.getRequests('sendMessage').map(({ headers }) => headers['Idempotency-Key']);
@@ -88,12 +89,12 @@ test('refuses a follow-up past the limit without cutting it', async () => {
 test('runs a shell command only after the confirm step', async () => {
   const { server, renderSession } = createMessageServer();
   await renderSession();
-  await pressButton('Shell mode');
+  await pressControl('button', 'Shell mode');
   fireEvent.changeText(screen.getByLabelText('Shell command'), 'git log --grep "fix"');
 
-  await pressButton('Run command');
+  await pressControl('button', 'Run command');
   expect(server.getRequests('runShellCommand')).toEqual([]);
-  await pressButton('Run');
+  await pressControl('button', 'Run');
 
   await waitFor(() =>
     expect(server.getRequests('runShellCommand')).toMatchObject([
@@ -105,7 +106,7 @@ test('runs a shell command only after the confirm step', async () => {
 test('turns off autocorrect and capitalization in shell mode', async () => {
   await createMessageServer().renderSession();
 
-  await pressButton('Shell mode');
+  await pressControl('button', 'Shell mode');
 
   expect(screen.getByLabelText('Shell command').props).toMatchObject({
     autoCorrect: false,
@@ -121,10 +122,10 @@ test('uploads picked images with the follow-up', async () => {
     .spyOn(platformAdapters.imagePicker, 'pickImages')
     .mockResolvedValue([{ base64Data: 'AAAA', mediaType: 'image/png' }]);
 
-  await pressButton('Attach images');
+  await pressControl('button', 'Attach images');
   await screen.findByRole('button', { name: 'Remove image 1' });
   typeMessage('Match this');
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 
   await waitForMessageText('');
   expect(server.getRequests('sendMessage')[0].body.attachmentIds).toEqual(['attachment-1']);
@@ -138,7 +139,7 @@ test('completes a slash command from its suggestion', async () => {
   await renderSession();
 
   typeMessage('/co');
-  await pressButton(/compact/);
+  await pressControl('button', /compact/);
 
   expect(screen.getByLabelText('Follow-up').props.value).toBe('/compact ');
 });
@@ -150,7 +151,7 @@ test('cancels a queued follow-up', async () => {
   server.handle('cancelQueuedMessage', () => (queuedMessages = []));
   await renderSession();
 
-  await pressButton('Cancel queued follow-up: Add a test');
+  await pressControl('button', 'Cancel queued follow-up: Add a test');
 
   await waitFor(() => expect(screen.queryByText('Add a test')).toBeNull());
 });

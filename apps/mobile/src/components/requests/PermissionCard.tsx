@@ -13,21 +13,22 @@ import { revealHiddenCharacters } from '../diff/hidden-characters';
 import { Banner } from '../ui/Banner';
 import { BracketCard } from '../ui/BracketCard';
 import { Button } from '../ui/Button';
+import { createTextSchema } from '../ui/text-schema';
 import { TextPromptSheet } from '../ui/TextPromptSheet';
 import { DecisionButtons } from './DecisionButtons';
 import type { PendingPermission } from './pending-requests';
 import { PermissionContent } from './PermissionContent';
 import { FullRequestHeader, type RequestPosition } from './RequestHeaders';
-import { createTextSchema } from '../ui/text-schema';
 import { useCardLifecycle, type CardLifecycle } from './use-card-lifecycle';
 
 interface PermissionCardProps {
   request: PendingPermission;
   position: RequestPosition;
   lifecycle: CardLifecycle;
+  onMinimize?: () => void;
 }
 
-export function PermissionCard({ request, position, lifecycle }: PermissionCardProps) {
+export function PermissionCard({ request, position, lifecycle, onMinimize }: PermissionCardProps) {
   const { t } = useTranslation(['requests', 'common']);
   const { permission, serverId } = request;
   const decisionState = usePermissionDecision(serverId, permission.id);
@@ -55,6 +56,7 @@ export function PermissionCard({ request, position, lifecycle }: PermissionCardP
           position={position}
           title={t('permission.title', { action: revealHiddenCharacters(permission.action) })}
           expiresAt={permission.expiresAt}
+          onMinimize={onMinimize}
         />
         <PermissionContent permission={wholeQuery.data ?? permission} />
         {!isWhole && !wholeQuery.error && <Banner tone="info" message={t('permission.loading')} />}

@@ -23,9 +23,10 @@ interface QuestionCardProps {
   request: PendingQuestion;
   position: RequestPosition;
   lifecycle: CardLifecycle;
+  onMinimize?: () => void;
 }
 
-export function QuestionCard({ request, position, lifecycle }: QuestionCardProps) {
+export function QuestionCard({ request, position, lifecycle, onMinimize }: QuestionCardProps) {
   const { t } = useTranslation(['requests', 'common']);
   const { question, serverId } = request;
   const { options, multiSelect } = question;
@@ -58,6 +59,7 @@ export function QuestionCard({ request, position, lifecycle }: QuestionCardProps
           position={position}
           title={question.text}
           expiresAt={question.expiresAt}
+          onMinimize={onMinimize}
         />
         {isTyping ? (
           <TextField

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { formatTimeAgo } from '../../locales/format';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { PendingRequest } from './pending-requests';
@@ -67,16 +69,30 @@ function LabelRow({
 interface FullHeaderProps extends LabelRowProps {
   title: string;
   expiresAt: string | null;
+  onMinimize?: () => void;
 }
 
-export function FullRequestHeader({ title, expiresAt, ...labelRowProps }: FullHeaderProps) {
+export function FullRequestHeader({ title, expiresAt, onMinimize, ...labelRowProps }: FullHeaderProps) {
   const { t } = useTranslation('requests');
   return (
     <>
       <LabelRow {...labelRowProps} />
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {onMinimize && (
+          <View style={styles.minimizeButton}>
+            <IconButton
+              icon={ChevronDown}
+              iconSize={18}
+              color="textTertiary"
+              label={t('minimize')}
+              onPress={onMinimize}
+            />
+          </View>
+        )}
+      </View>
       {expiresAt !== null && (
         <Text variant="secondary" color="textTertiary">
           {t('expiresAt', { time: moment(expiresAt).format('LT') })}
@@ -144,5 +160,8 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.sm,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1 },
+  minimizeButton: { marginVertical: -9, marginRight: -SPACING.md },
   shrink: { flexShrink: 1 },
 });

@@ -14,11 +14,19 @@ interface RequestStackProps {
   initialRequestId?: string;
   /** Selects the summary cards, which open what they cannot show whole. */
   onOpenRequest?: (request: PendingRequest) => void;
+  /** Adds a button to the full cards, for a card that covers what the user needs to read. */
+  onMinimize?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows one pending request at a time. A card stays until it is resolved or skipped, whatever else arrives. */
-export function RequestStack({ requests, initialRequestId, onOpenRequest, style }: RequestStackProps) {
+export function RequestStack({
+  requests,
+  initialRequestId,
+  onOpenRequest,
+  onMinimize,
+  style,
+}: RequestStackProps) {
   const { t } = useTranslation('requests');
   const [selection, setSelection] = useState<{ request: PendingRequest; isReplacement: boolean }>();
   const firstRequest = requests.find(({ id }) => id === initialRequestId) ?? requests[0];
@@ -57,9 +65,9 @@ export function RequestStack({ requests, initialRequestId, onOpenRequest, style 
   function renderCard(shownRequest: PendingRequest) {
     if (!onOpenRequest) {
       return shownRequest.type === 'permission' ? (
-        <PermissionCard request={shownRequest} {...cardProps} />
+        <PermissionCard request={shownRequest} onMinimize={onMinimize} {...cardProps} />
       ) : (
-        <QuestionCard request={shownRequest} {...cardProps} />
+        <QuestionCard request={shownRequest} onMinimize={onMinimize} {...cardProps} />
       );
     }
     const openRequest = () => onOpenRequest(shownRequest);

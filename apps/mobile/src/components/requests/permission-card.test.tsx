@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { createPermission } from '../../../test/support/fixtures';
-import { createSessionServer, pressButton } from '../../../test/support/render-session';
+import { pressControl } from '../../../test/support/press-control';
+import { createSessionServer } from '../../../test/support/render-session';
 
 /** Decides each request once, as the real server does. */
 function createWaitingServer(permissions = [createPermission()]) {
@@ -39,7 +40,7 @@ test('shows approved and leaves the waiting status within one poll', async () =>
   server.acceptsSockets = false;
   const { services } = await renderSession();
 
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
   expect(await screen.findByText('Approved')).toBeOnTheScreen();
   await act(() => services.refreshServer(server.id));
 
@@ -51,7 +52,7 @@ test('does not show approved before the server confirms', async () => {
   await renderSession();
   server.availability = 'unresponsive';
 
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
 
   expect(await screen.findByRole('button', { name: 'Approve', busy: true })).toBeOnTheScreen();
   expect(screen.queryByText('Approved')).toBeNull();
@@ -61,11 +62,11 @@ test('approves on retry after the decision request was dropped', async () => {
   const { server, renderSession } = createWaitingServer();
   await renderSession();
   server.availability = 'refused';
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
   await screen.findByText('Approval not confirmed. ');
 
   server.availability = 'online';
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
 
   expect(await screen.findByText('Approved')).toBeOnTheScreen();
 });
@@ -77,11 +78,11 @@ test('shows already handled on retry after the response was dropped', async () =
     decidedPermissions.set(params.id, createPermission({ status: 'approved' }));
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   });
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
   await screen.findByText('Approval not confirmed. ');
 
   server.handle('decidePermission', decidePermission);
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
 
   expect(await screen.findByText('Approved · already handled')).toBeOnTheScreen();
 });
@@ -99,10 +100,10 @@ test('decides three pending requests in any order', async () => {
   const { renderSession, decidedPermissions } = createWaitingServer(THREE_PERMISSIONS);
   await renderSession();
 
-  await pressButton(/Request 1 of 3/);
+  await pressControl('button', /Request 1 of 3/);
   for (const id of ['second', 'first', 'third']) {
     await screen.findByText(`Run the ${id} command?`);
-    await pressButton('Approve');
+    await pressControl('button', 'Approve');
   }
 
   await waitFor(() => expect([...decidedPermissions.keys()]).toEqual(['second', 'first', 'third']));
@@ -126,9 +127,9 @@ test('sends the message of a denial', async () => {
   const { server, renderSession } = createWaitingServer();
   await renderSession();
 
-  await pressButton('Deny with a message');
+  await pressControl('button', 'Deny with a message');
   fireEvent.changeText(await screen.findByLabelText('Tell the agent what to do instead'), 'Use BigInt.');
-  await pressButton('Deny and send');
+  await pressControl('button', 'Deny and send');
 
   await screen.findByText('Denied');
   expect(server.getRequests('decidePermission')[0].body).toEqual({
@@ -141,7 +142,7 @@ test('creates an allow rule when the request permits one', async () => {
   const { server, renderSession } = createWaitingServer([createPermission({ canCreateAllowRule: true })]);
   await renderSession();
 
-  await pressButton('Always allow in this repo');
+  await pressControl('button', 'Always allow in this repo');
 
   await screen.findByText('Approved');
   expect(server.getRequests('decidePermission')[0].body).toEqual({
@@ -184,8 +185,19 @@ test('does not show a decision that the terminal has not confirmed as approved',
   );
   await renderSession();
 
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
 
   expect(await screen.findByText(/Waiting for the terminal to confirm/)).toBeOnTheScreen();
   expect(screen.queryByText('Approved')).toBeNull();
+});
+
+test('shows a minimized card again when another request arrives', async () => {
+  const { server, renderSession, updateSession } = createWaitingServer(THREE_PERMISSIONS.slice(0, 1));
+  await renderSession();
+  await pressControl('button', 'Minimize to read the transcript');
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+
+  act(() => server.emit('session', updateSession({ pendingPermissions: THREE_PERMISSIONS })));
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { ApiError } from '@pennant/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createQuestion } from '../../../test/support/fixtures';
-import { createSessionServer, pressButton } from '../../../test/support/render-session';
+import { pressControl } from '../../../test/support/press-control';
+import { createSessionServer } from '../../../test/support/render-session';
 
 async function renderQuestion(overrides = {}) {
   const question = createQuestion({ options: ['Unit', 'Browser', 'Load'], ...overrides });
@@ -16,7 +17,7 @@ async function renderQuestion(overrides = {}) {
 }
 
 async function submitAnswer(server) {
-  await pressButton('Answer');
+  await pressControl('button', 'Answer');
   await screen.findByText('Answered');
   return server.getRequests('answerQuestion')[0].body.answer;
 }
@@ -48,7 +49,7 @@ test('joins the options of a multi-select question in their listed order', async
 test('sends free text instead of an option', async () => {
   const server = await renderQuestion();
 
-  await pressButton('Write my own');
+  await pressControl('button', 'Write my own');
   fireEvent.changeText(screen.getByLabelText('Your answer'), 'Only the flaky ones');
 
   expect(await submitAnswer(server)).toBe('Only the flaky ones');
@@ -63,7 +64,7 @@ test('shows already handled for a question that was answered elsewhere', async (
   });
 
   fireEvent.press(screen.getByRole('radio', { name: 'Unit' }));
-  await pressButton('Answer');
+  await pressControl('button', 'Answer');
 
   expect(await screen.findByText('Answered · already handled')).toBeOnTheScreen();
 });

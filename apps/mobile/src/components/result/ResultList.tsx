@@ -31,12 +31,21 @@ export function ResultList({ serverId, result, banners }: ResultListProps) {
     );
   }, []);
 
+  async function scrollToFile(path: string, animated: boolean) {
+    const index = rows.findIndex((row) => row.type === 'file' && row.file.path === path);
+    await listRef.current?.scrollToIndex({ index, animated });
+  }
+
   function openFile(path: string) {
     if (!expandedPaths.includes(path)) {
       toggleFile(path);
     }
-    const index = rows.findIndex((row) => row.type === 'file' && row.file.path === path);
-    void listRef.current?.scrollToIndex({ index, animated: true });
+    void scrollToFile(path, true);
+  }
+
+  /** Collapsing from deep inside a diff would otherwise leave the list at an unrelated file. */
+  function toggleStickyFile(path: string) {
+    void scrollToFile(path, false).then(() => toggleFile(path));
   }
 
   return (
@@ -47,12 +56,12 @@ export function ResultList({ serverId, result, banners }: ResultListProps) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         stickyHeaderIndices={expandedPaths.length > 0 ? fileRowIndexes : undefined}
-        renderItem={({ item, index }) => (
+        renderItem={({ item, index, target }) => (
           <FileListRowView
             row={item}
             isFirst={index === 0}
             isLast={index === rows.length - 1}
-            onToggle={toggleFile}
+            onToggle={target === 'StickyHeader' ? toggleStickyFile : toggleFile}
           />
         )}
         contentContainerStyle={styles.content}

@@ -1,10 +1,13 @@
 import type { Session } from '@pennant/shared';
-import { useRef } from 'react';
+import Hand from 'lucide-react-native/icons/hand';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { listPendingRequests } from '../requests/pending-requests';
 import { RequestStack } from '../requests/RequestStack';
+import { Banner } from '../ui/Banner';
 
 interface RequestAreaProps {
   serverId: string;
@@ -22,7 +25,13 @@ export function RequestArea({
   requestId,
   isKeyboardVisible,
 }: RequestAreaProps) {
+  const { t } = useTranslation('requests');
   const scrollViewRef = useRef<ScrollView>(null);
+  const requests = listPendingRequests(session, serverId, machineName);
+  // A request that arrives after the user minimized the card shows it again.
+  const [minimizedRequestIds, setMinimizedRequestIds] = useState<string[]>([]);
+  const isMinimized = requests.length > 0 && requests.every(({ id }) => minimizedRequestIds.includes(id));
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -31,11 +40,20 @@ export function RequestArea({
       onLayout={() => isKeyboardVisible && scrollViewRef.current?.scrollToEnd({ animated: false })}
       style={styles.area}
     >
+      {isMinimized && (
+        <Banner
+          icon={Hand}
+          message={t('waitingCount', { count: requests.length })}
+          action={{ label: t('restore'), onPress: () => setMinimizedRequestIds([]) }}
+          style={styles.content}
+        />
+      )}
       <RequestStack
         key={requestId}
-        requests={listPendingRequests(session, serverId, machineName)}
+        requests={requests}
         initialRequestId={requestId}
-        style={styles.stack}
+        onMinimize={() => setMinimizedRequestIds(requests.map(({ id }) => id))}
+        style={isMinimized ? styles.hidden : styles.content}
       />
     </ScrollView>
   );
@@ -43,5 +61,6 @@ export function RequestArea({
 
 const styles = StyleSheet.create({
   area: { flexGrow: 0, flexShrink: 1 },
-  stack: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  content: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.md },
+  hidden: { display: 'none' },
 });

@@ -30,7 +30,7 @@ export function SessionStatusBar({ session }: { session: Session }) {
   return (
     <View style={styles.bar}>
       <SessionStatusChip status={session.status} />
-      <Text variant="secondary" color="textTertiary" style={styles.details}>
+      <Text variant="secondary" color="textTertiary" maxFontSizeMultiplier={1.3} style={styles.details}>
         {details}
       </Text>
       {hasContextLabel && (

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { revealHiddenCharacters } from '../diff/hidden-characters';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -63,7 +64,7 @@ export function ExpandableChip({
             ellipsizeMode={isPath ? 'head' : 'tail'}
             style={styles.target}
           >
-            {target.slice(0, MAX_TARGET_LENGTH)}
+            {revealHiddenCharacters(target.slice(0, MAX_TARGET_LENGTH))}
           </Text>
         </View>
         {trailing}

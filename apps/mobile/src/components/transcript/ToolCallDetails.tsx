@@ -9,7 +9,7 @@ import { Markdown } from '../ui/Markdown';
 import { Text } from '../ui/Text';
 import { OutputText } from './OutputText';
 import { getToolDurationMs } from './tool-status';
-import type { ToolCall } from './transcript-rows';
+import type { ToolRow } from './transcript-rows';
 
 function DetailSection({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -22,11 +22,19 @@ function DetailSection({ label, children }: { label: string; children: ReactNode
   );
 }
 
-export function ToolCallDetails({ toolCall, children }: { toolCall: ToolCall; children?: ReactNode }) {
+/** False when the output only confirms or repeats what the chip already shows. */
+function hasInformativeOutput({ toolCalls: [{ call, result }], nestedEvents }: ToolRow): boolean {
+  const isConfirmation = call.payload.toolKind === 'todo' || Boolean(call.payload.diffs?.length);
+  const isRepeated = nestedEvents.some((event) => event.kind === 'assistant' && event.text === result?.text);
+  return result?.payload.isError === true || !(isConfirmation || isRepeated);
+}
+
+export function ToolCallDetails({ row, children }: { row: ToolRow; children?: ReactNode }) {
   const { t } = useTranslation('transcript');
+  const [toolCall] = row.toolCalls;
   const { call, result } = toolCall;
   const { diffs = [], toolKind } = call.payload;
-  const { allowedBy, exitCode, isError } = result?.payload ?? {};
+  const { allowedBy, exitCode } = result?.payload ?? {};
   const durationMs = getToolDurationMs(toolCall);
   const footnotes = [
     allowedBy && t(`tool.allowedBy.${allowedBy}`),
@@ -44,11 +52,15 @@ export function ToolCallDetails({ toolCall, children }: { toolCall: ToolCall; ch
       ))}
       {diffs.length === 0 && call.text !== '' && (
         <DetailSection label={t('tool.input')}>
-          {toolKind === 'plan' ? <Markdown markdown={call.text} /> : <OutputText event={call} />}
+          {toolKind === 'plan' || toolKind === 'todo' ? (
+            <Markdown markdown={call.text} />
+          ) : (
+            <OutputText event={call} />
+          )}
         </DetailSection>
       )}
       {children}
-      {result && (diffs.length === 0 || isError) && (
+      {result && hasInformativeOutput(row) && (
         <DetailSection label={t('tool.output')}>
           {result.text === '' ? (
             <Text variant="secondary" color="textTertiary">

@@ -106,7 +106,7 @@ export function ToolChip({ row, children }: { row: ToolRow; children?: ReactNode
       isPath={!isMerged && (payload.toolKind === 'read' || payload.toolKind === 'edit')}
       trailing={<ToolSummary toolCalls={toolCalls} />}
     >
-      {isMerged ? children : <ToolCallDetails toolCall={toolCalls[0]}>{children}</ToolCallDetails>}
+      {isMerged ? children : <ToolCallDetails row={row}>{children}</ToolCallDetails>}
     </ExpandableChip>
   );
 }

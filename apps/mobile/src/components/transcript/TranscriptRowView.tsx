@@ -66,4 +66,4 @@ export const TranscriptRowView = memo(function TranscriptRowView({ row }: { row:
   }
 });
 
-const styles = StyleSheet.create({ nestedRows: { gap: SPACING.sm, padding: SPACING.sm } });
+const styles = StyleSheet.create({ nestedRows: { gap: SPACING.sm, padding: SPACING.md } });

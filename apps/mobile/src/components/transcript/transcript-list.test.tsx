@@ -6,7 +6,8 @@ import {
   draftToolCall,
   draftToolResult,
 } from '../../../test/fixtures/events';
-import { createSessionServer, pressButton } from '../../../test/support/render-session';
+import { pressControl } from '../../../test/support/press-control';
+import { createSessionServer } from '../../../test/support/render-session';
 
 async function renderTranscript(storedEvents) {
   const context = createSessionServer({}, storedEvents);
@@ -97,7 +98,7 @@ test('expands a chip to its output and to what allowed it', async () => {
     ]),
   );
 
-  await pressButton(/npm test/);
+  await pressControl('button', /npm test/);
 
   expect(screen.getByText('212 passed')).toBeOnTheScreen();
   expect(screen.getByText('Allowed by your tier · 1 s')).toBeOnTheScreen();
@@ -112,8 +113,8 @@ test('loads the full text of a truncated output on demand', async () => {
   );
   server.handle('getEventContent', () => ({ text: 'first and last' }));
 
-  await pressButton(/npm test/);
-  await pressButton('Load the rest');
+  await pressControl('button', /npm test/);
+  await pressControl('button', 'Load the rest');
 
   expect(await screen.findByText('first and last')).toBeOnTheScreen();
 });
