@@ -21,7 +21,7 @@ export class DemoTerminal {
   ) {
     const directoryName = directory === state.homeDirectory ? '~' : directory.split('/').pop();
     this.prompt = `\x1b[32m${state.machine.hostname}\x1b[0m:\x1b[34m${directoryName}\x1b[0m$ `;
-    this.writeOutput(`Demo terminal. Try ls, git log or npm test.\n${this.prompt}`);
+    this.writeOutput(`Try ls, git log or npm test.\n${this.prompt}`);
   }
 
   handleInput(data: string): void {

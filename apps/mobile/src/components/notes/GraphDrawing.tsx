@@ -50,14 +50,7 @@ export const GraphDrawing = memo(function GraphDrawing({
       ))}
       {placeLabels(layout.nodes, scale, selectedKey).map(({ key, text, x, y, width, height }) => (
         <Fragment key={key}>
-          <Rect
-            x={x - width / 2}
-            y={y - height / 2}
-            width={width}
-            height={height}
-            fill={colors.background}
-            fillOpacity={0.85}
-          />
+          <Rect x={x - width / 2} y={y - height / 2} width={width} height={height} fill={colors.background} />
           <SvgText
             x={x}
             y={y + LABEL_FONT_SIZE / 3}

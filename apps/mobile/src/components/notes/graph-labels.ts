@@ -2,6 +2,14 @@ import { getNodeRadius, type GraphNode, type Point } from './graph-layout';
 
 export const LABEL_FONT_SIZE = 12;
 const LABEL_HEIGHT = 16;
+const LABEL_GAP = 2;
+/** Below, above, right and left of the node, in order of preference. */
+const LABEL_DIRECTIONS = [
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+];
 const MAX_LABEL_LENGTH = 22;
 /** Text cannot be measured before it is drawn, so widths are estimated. CJK characters are a full em. */
 const NARROW_CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.56;
@@ -46,17 +54,16 @@ export function placeLabels(nodes: GraphNode[], scale: number, selectedKey: stri
         sum + (character >= FIRST_WIDE_CHARACTER ? LABEL_FONT_SIZE : NARROW_CHARACTER_WIDTH),
       4,
     );
-    const offset = getNodeRadius(node) + LABEL_HEIGHT / 2 + 2;
-    const candidates = [offset, -offset].map((offsetY) => {
-      return {
-        key: node.key,
-        text: characters.join(''),
-        x: node.x * scale,
-        y: node.y * scale + offsetY,
-        width,
-        height: LABEL_HEIGHT,
-      };
-    });
+    const distanceX = getNodeRadius(node) + width / 2 + LABEL_GAP;
+    const distanceY = getNodeRadius(node) + LABEL_HEIGHT / 2 + LABEL_GAP;
+    const candidates = LABEL_DIRECTIONS.map((direction) => ({
+      key: node.key,
+      text: characters.join(''),
+      x: node.x * scale + direction.x * distanceX,
+      y: node.y * scale + direction.y * distanceY,
+      width,
+      height: LABEL_HEIGHT,
+    }));
     const label =
       candidates.find((candidate) => !occupiedBoxes.some((box) => doBoxesOverlap(box, candidate))) ??
       (node.key === selectedKey ? candidates[0] : undefined);

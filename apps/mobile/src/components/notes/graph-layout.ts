@@ -46,12 +46,30 @@ export function getNodeRadius(node: GraphNode): number {
   return Math.min(MIN_NODE_RADIUS + node.neighborKeys.size * 1.3, MAX_NODE_RADIUS);
 }
 
+/** Starts the nodes on a circle in depth-first order, so that unrelated clusters do not settle entangled. */
+function setStartingPositions(nodesByKey: Map<string, GraphNode>): void {
+  const orderedNodes = new Set<GraphNode>();
+  const visitNode = (key: string) => {
+    const node = nodesByKey.get(key);
+    if (node && !orderedNodes.has(node)) {
+      orderedNodes.add(node);
+      node.neighborKeys.forEach(visitNode);
+    }
+  };
+  [...nodesByKey.keys()].forEach(visitNode);
+  const radius = COLLISION_RADIUS * Math.sqrt(orderedNodes.size) * 2;
+  [...orderedNodes].forEach((node, index) => {
+    const angle = (2 * Math.PI * index) / orderedNodes.size;
+    node.x = radius * Math.cos(angle);
+    node.y = radius * Math.sin(angle);
+  });
+}
+
 /** Runs the simulation to rest at once, so the graph never moves under the user's finger. */
 export function createGraphLayout(items: NoteItem[]): GraphLayout {
-  // d3-force gives a node without a position a repeatable starting one.
   const nodes = items
     .slice(0, MAX_GRAPH_NODE_COUNT)
-    .map((item) => ({ key: item.key, item, neighborKeys: new Set<string>(), x: NaN, y: NaN }));
+    .map((item) => ({ key: item.key, item, neighborKeys: new Set<string>(), x: 0, y: 0 }));
   const nodesByKey = new Map(nodes.map((node) => [node.key, node]));
   const edges: GraphLayout['edges'] = [];
   for (const source of nodes) {
@@ -65,6 +83,7 @@ export function createGraphLayout(items: NoteItem[]): GraphLayout {
     }
   }
 
+  setStartingPositions(nodesByKey);
   const simulation = forceSimulation(nodes).stop();
   simulation
     .alphaDecay(1 - simulation.alphaMin() ** (1 / TICK_COUNT))

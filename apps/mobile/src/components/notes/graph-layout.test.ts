@@ -1,0 +1,57 @@
+import { placeLabels } from './graph-labels';
+import { createGraphLayout, MAX_GRAPH_NODE_COUNT, selectGraphItems } from './graph-layout';
+import { findTappedNode, fitViewport, zoomViewport } from './graph-viewport';
+
+function createItem(id, links = []) {
+  return {
+    id,
+    key: `studio/${id}`,
+    server: { id: 'studio' },
+    title: `Note ${id}`,
+    project: 'storefront',
+    links,
+  };
+}
+
+function createChain(length) {
+  return Array.from({ length }, (_, index) => createItem(`${index}`, [`${index + 1}`]));
+}
+
+test('adds the notes that link to or from a match', () => {
+  const [backlink, match, link, unrelated] = [
+    createItem('a', ['b']),
+    createItem('b', ['c']),
+    createItem('c'),
+    createItem('d'),
+  ];
+
+  expect(selectGraphItems([match], [backlink, match, link, unrelated])).toEqual([match, backlink, link]);
+});
+
+test('bounds the node count', () => {
+  expect(createGraphLayout(createChain(500)).nodes).toHaveLength(MAX_GRAPH_NODE_COUNT);
+});
+
+test('draws a mutual link as one edge', () => {
+  expect(createGraphLayout([createItem('a', ['b']), createItem('b', ['a'])]).edges).toHaveLength(1);
+});
+
+test('places more labels as the graph is zoomed in', () => {
+  const { nodes } = createGraphLayout(createChain(40));
+
+  expect(placeLabels(nodes, 0.3, null).length).toBeLessThan(placeLabels(nodes, 3, null).length);
+});
+
+test('labels the selected node however crowded the graph is', () => {
+  const { nodes } = createGraphLayout(createChain(40));
+
+  expect(placeLabels(nodes, 0.05, 'studio/20').map(({ text }) => text)).toContain('Note 20');
+});
+
+test('finds the same node under the focus of a zoom', () => {
+  const { nodes } = createGraphLayout(createChain(10));
+  const viewport = fitViewport(nodes, { width: 360, height: 400 });
+  const focus = { x: nodes[3].x * viewport.scale + viewport.x, y: nodes[3].y * viewport.scale + viewport.y };
+
+  expect(findTappedNode(nodes, zoomViewport(viewport, 2.5, focus), focus)).toBe(nodes[3]);
+});

@@ -1,0 +1,18 @@
+import type { Page } from 'playwright-core';
+
+import { getControl } from './session-steps';
+
+export async function openTerminal(page: Page, machineName: string) {
+  await getControl(page, 'button', new RegExp(`terminal.*${machineName}`, 'i')).click();
+  await page.getByText(`${machineName} · home folder`).waitFor();
+  const input = page.getByRole('textbox', { name: 'Terminal input' });
+  const output = page.getByRole('log', { name: 'Terminal output' });
+  return {
+    input,
+    waitForOutput: (text: string | RegExp) => output.getByText(text).first().waitFor(),
+    async runCommand(command: string) {
+      await input.fill(command);
+      await input.press('Enter');
+    },
+  };
+}
