@@ -16,7 +16,7 @@ export const FAKE_MODEL = 'claude-haiku-4-5';
 export const OTHER_FAKE_MODEL = 'claude-opus-4-6';
 
 /** A run without a process, whose output the test produces. */
-export class FakeAgentRun implements AgentRun {
+class FakeAgentRun implements AgentRun {
   readonly messages: AgentMessage[] = [];
   readonly conversationId: string;
   model: string;
