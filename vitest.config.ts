@@ -1,6 +1,7 @@
 import { configDefaults, defineConfig } from 'vitest/config';
 
 const INTEROP_TESTS = '**/*.interop.test.ts';
+const PREVIEW_SETUP = 'e2e/support/global-setup.ts';
 
 export default defineConfig({
   test: {
@@ -22,13 +23,17 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
-          globalSetup: 'e2e/support/global-setup.ts',
+          globalSetup: PREVIEW_SETUP,
           exclude: [...configDefaults.exclude, INTEROP_TESTS],
         },
       },
       {
         extends: true,
-        test: { name: 'interop', include: [INTEROP_TESTS] },
+        test: { name: 'interop', include: [INTEROP_TESTS], exclude: [...configDefaults.exclude, 'e2e/**'] },
+      },
+      {
+        extends: true,
+        test: { name: 'interop-e2e', include: [`e2e/${INTEROP_TESTS}`], globalSetup: PREVIEW_SETUP },
       },
     ],
   },
