@@ -21,7 +21,8 @@ export const playDefaultScript: MockScript = (request) => {
     usage: {
       inputTokens: 900,
       outputTokens: 420,
-      cacheReadTokens: 38_000 * request.prompts.length + 9000 * index,
+      // Stays below the size at which an agent compacts, which would restart the script.
+      cacheReadTokens: 38_000 * Math.min(request.prompts.length, 3) + 9000 * index,
       cacheWriteTokens: 8000,
     },
     ...response,
@@ -123,7 +124,11 @@ function createFollowUpResponses(request: MockRequest, task: SampleTask): MockRe
   const prompt = request.prompts.at(-1) ?? '';
 
   function runCommand(text: string, command: string): MockResponse[] {
-    const output = request.toolOutputs.at(-1)?.trim();
+    // Codex puts a header before the output.
+    const output = request.toolOutputs
+      .at(-1)
+      ?.replace(/^.*?\nOutput:/s, '')
+      .trim();
     return [
       { text, toolCalls: [{ type: 'shell', command }] },
       { text: `The result:\n\n\`\`\`\n${output}\n\`\`\`` },

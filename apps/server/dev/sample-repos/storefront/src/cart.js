@@ -1,11 +1,11 @@
 const FREE_SHIPPING_THRESHOLD_CENTS = 5000;
 const SHIPPING_CENTS = 495;
 
-export function calculateSubtotal(items) {
+function calculateSubtotal(items) {
   return items.reduce((sum, item) => sum + item.priceCents * item.quantity, 0);
 }
 
-export function applyDiscount(amountCents, percent) {
+function applyDiscount(amountCents, percent) {
   return amountCents * (1 - percent / 100);
 }
 
