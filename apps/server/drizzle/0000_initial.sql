@@ -22,6 +22,7 @@ CREATE TABLE `autonomy_policies` (
 CREATE TABLE `child_processes` (
 	`pid` integer PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
+	`tracking_id` text NOT NULL,
 	`start_time` text
 );
 --> statement-breakpoint
@@ -78,6 +79,19 @@ CREATE TABLE `notes` (
 CREATE UNIQUE INDEX `notes_id_unique` ON `notes` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `notes_title_key_project` ON `notes` (`title_key`,`project`);--> statement-breakpoint
 CREATE INDEX `notes_updated_at` ON `notes` (`updated_at`);--> statement-breakpoint
+CREATE TABLE `push_devices` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`registration` text,
+	`last_delivery` text,
+	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `vapid_keys` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`public_key` text NOT NULL,
+	`private_key` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `repo_settings` (
 	`repo` text PRIMARY KEY NOT NULL,
 	`copy_paths` text NOT NULL,
@@ -165,12 +179,6 @@ CREATE TABLE `schedules` (
 );
 --> statement-breakpoint
 CREATE INDEX `schedules_status_run_at` ON `schedules` (`status`,`run_at`);--> statement-breakpoint
-CREATE TABLE `open_shell_runs` (
-	`id` text PRIMARY KEY NOT NULL,
-	`session_id` text NOT NULL,
-	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
-);
---> statement-breakpoint
 CREATE TABLE `queued_messages` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -217,6 +225,13 @@ CREATE TABLE `sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `sessions_conversation_id` ON `sessions` (`conversation_id`);--> statement-breakpoint
+CREATE TABLE `shell_runs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`is_open` integer DEFAULT true NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `slash_commands` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`commands` text NOT NULL,
