@@ -13,6 +13,25 @@ type Environment = Record<string, string | undefined>;
 
 export type Config = ReturnType<typeof loadConfig>;
 
+export interface ApnsConfig {
+  type: 'apns';
+  bundleId: string;
+  keyPath: string;
+  keyId: string;
+  teamId: string;
+  environment: 'production' | 'development';
+}
+
+export interface RelayConfig {
+  type: 'relay';
+  bundleId: string;
+  /** Has no trailing slash. */
+  baseUrl: string;
+  token: string | undefined;
+  /** The user operates the relay, so it may read commands. */
+  isOwn: boolean;
+}
+
 const VARIABLE_PREFIX = 'PENNANT_';
 
 /** An agent process takes about 180 MiB. The rest is for the builds and tests that it runs. */
@@ -32,6 +51,14 @@ const variablesSchema = z.object({
   PENNANT_MACHINE_NAME: nameSchema.default(() => hostname().replace(/\.local$/, '')),
   PENNANT_PREVENT_SLEEP: z.stringbool().default(true),
   PENNANT_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  PENNANT_APNS_KEY_PATH: z.string().optional(),
+  PENNANT_APNS_KEY_ID: z.string().optional(),
+  PENNANT_APNS_TEAM_ID: z.string().optional(),
+  PENNANT_APNS_BUNDLE_ID: z.string().default('app.pennant'),
+  PENNANT_APNS_ENVIRONMENT: z.enum(['production', 'development']).default('production'),
+  PENNANT_PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PENNANT_PUSH_RELAY_TOKEN: z.string().optional(),
+  PENNANT_PUSH_RELAY_IS_OWN: z.stringbool().default(false),
 });
 
 function resolvePath(path: string, homeDirectory: string): string {
@@ -77,6 +104,46 @@ function isInsideDirectory(path: string, directory: string): boolean {
   return relativePath.split(sep)[0] !== '..' && !isAbsolute(relativePath);
 }
 
+function getIosPushConfig(
+  variables: z.infer<typeof variablesSchema>,
+  homeDirectory: string,
+): ApnsConfig | RelayConfig | null {
+  const {
+    PENNANT_APNS_KEY_PATH: keyPath,
+    PENNANT_APNS_KEY_ID: keyId,
+    PENNANT_APNS_TEAM_ID: teamId,
+    PENNANT_APNS_BUNDLE_ID: bundleId,
+    PENNANT_APNS_ENVIRONMENT: environment,
+    PENNANT_PUSH_RELAY_URL: relayUrl,
+    PENNANT_PUSH_RELAY_TOKEN: token,
+    PENNANT_PUSH_RELAY_IS_OWN: isOwn,
+  } = variables;
+  if (keyPath && keyId && teamId) {
+    return {
+      type: 'apns',
+      bundleId,
+      keyPath: resolvePath(keyPath, homeDirectory),
+      keyId,
+      teamId,
+      environment,
+    };
+  }
+  if (keyPath || keyId || teamId) {
+    throw new OperatorError(
+      'PENNANT_APNS_KEY_PATH, PENNANT_APNS_KEY_ID and PENNANT_APNS_TEAM_ID must be set together.',
+    );
+  }
+  if (!relayUrl) {
+    return null;
+  }
+  const { origin, pathname, username, password } = new URL(relayUrl);
+  if (username || password) {
+    throw new OperatorError('PENNANT_PUSH_RELAY_URL must hold no credentials. Set PENNANT_PUSH_RELAY_TOKEN.');
+  }
+  const baseUrl = origin + pathname.replace(/(\/api\/push)?\/*$/, '');
+  return { type: 'relay', bundleId, baseUrl, token, isOwn };
+}
+
 /** Reads `environment` and the `.env` file in the data directory. `environment` takes precedence. */
 export function loadConfig(environment: Environment) {
   const homeDirectory = environment.HOME || userInfo().homedir;
@@ -111,6 +178,8 @@ export function loadConfig(environment: Environment) {
     maxConcurrentAgents: variables.PENNANT_MAX_CONCURRENT_AGENTS,
     preventsSleep: variables.PENNANT_PREVENT_SLEEP,
     logLevel: variables.PENNANT_LOG_LEVEL,
+    /** How pushes reach iOS devices. Android needs no configuration. */
+    iosPush: getIosPushConfig(variables, homeDirectory),
     /** The complete environment of every child process: agents, shells, terminals and git. */
     agentEnvironment,
   };
