@@ -36,10 +36,14 @@ export function createTranscriptRoutes(services: Services): Route[] {
         status: 204,
       },
     ),
-    defineRoute('runShellCommand', ({ params, body }) => messages.runShellCommand(params.id, body.command), {
-      status: 202,
-      isIdempotent: true,
-    }),
+    defineRoute(
+      'runShellCommand',
+      ({ params, body, requestId }) => messages.runShellCommand(params.id, body.command, requestId),
+      {
+        status: 202,
+        isIdempotent: true,
+      },
+    ),
     defineRoute('uploadAttachment', ({ body }) => attachments.saveAttachment(body.base64Data), {
       status: 201,
       maxBodyBytes: MAX_UPLOAD_BODY_BYTES,

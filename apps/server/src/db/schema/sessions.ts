@@ -75,10 +75,12 @@ export const slashCommands = sqliteTable('slash_commands', {
   commands: text('commands', { mode: 'json' }).$type<SlashCommand[]>().notNull(),
 });
 
-/** Shell commands whose `exit` event is not stored yet, so that the next start can store it. */
-export const openShellRuns = sqliteTable('open_shell_runs', {
+/** An ended shell command keeps its row, so that a repeated request does not run it again. */
+export const shellRuns = sqliteTable('shell_runs', {
   id: text('id').primaryKey(),
   sessionId: text('session_id')
     .notNull()
     .references(() => sessions.id),
+  /** True until the `exit` event is stored, which after a crash the next start does. */
+  isOpen: integer('is_open', { mode: 'boolean' }).notNull().default(true),
 });

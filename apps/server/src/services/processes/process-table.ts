@@ -1,5 +1,6 @@
 import { execFile, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
@@ -16,6 +17,7 @@ const STAT_FIELD = { state: 0, parentPid: 1, processGroupId: 2, startTicks: 19 }
 /** A scan yields to the event loop after this many files. */
 const STAT_BATCH_SIZE = 32;
 const PS_FORMAT_ARGUMENTS = ['-o', 'pid=,ppid=,pgid=,lstart='];
+const PS_ENVIRONMENT_ARGUMENTS = ['-x', '-E', '-ww', '-o', 'pid=,command='];
 const PS_OPTIONS = { env: { LC_ALL: 'C', TZ: 'UTC' }, encoding: 'utf8' } as const;
 
 let bootId: string | undefined;
@@ -38,6 +40,10 @@ function readLinuxProcess(pid: number): ProcessEntry | undefined {
     startTime: `${bootId}:${fields[STAT_FIELD.startTicks]}`,
   };
   return fields[STAT_FIELD.state] === 'Z' ? undefined : entry;
+}
+
+function getStartTicks(linuxStartTime: string): number {
+  return Number(linuxStartTime.split(':')[1] ?? 0);
 }
 
 async function readLinuxProcesses(): Promise<ProcessEntry[]> {
@@ -74,6 +80,33 @@ export async function readProcessTable(): Promise<ProcessEntry[]> {
     : parsePsOutput(
         (await promisify(execFile)('/bin/ps', ['-A', ...PS_FORMAT_ARGUMENTS], PS_OPTIONS)).stdout,
       );
+}
+
+/** Finds `NAME=value` in environments. On Linux, a process older than all `parentStartTimes` is skipped. */
+export async function findPidsWithVariable(
+  table: ProcessEntry[],
+  assignment: string,
+  parentStartTimes: string[],
+): Promise<number[]> {
+  if (process.platform !== 'linux') {
+    const { stdout } = await promisify(execFile)('/bin/ps', PS_ENVIRONMENT_ARGUMENTS, {
+      ...PS_OPTIONS,
+      maxBuffer: Infinity,
+    });
+    return stdout.split('\n').flatMap((line) => (line.includes(assignment) ? parseInt(line, 10) : []));
+  }
+  const earliestTicks = Math.min(...parentStartTimes.map(getStartTicks));
+  const pids: number[] = [];
+  for (const { pid, startTime } of table) {
+    if (getStartTicks(startTime) >= earliestTicks) {
+      // The read fails when the process has exited or belongs to another user.
+      const environment = await readFile(`/proc/${pid}/environ`).catch(() => null);
+      if (environment?.includes(assignment)) {
+        pids.push(pid);
+      }
+    }
+  }
+  return pids;
 }
 
 /** Returns the running processes in `rootPids`, their descendants, and the members of groups that they lead. */

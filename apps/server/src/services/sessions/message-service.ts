@@ -68,12 +68,15 @@ export class MessageService {
     return message;
   }
 
-  /** Returns once the command has started. Its output arrives as `shell` events. */
-  runShellCommand(sessionId: string, command: string): void {
+  /** Starts the command, whose output arrives as `shell` events. A repeat of `shellRunId` runs nothing. */
+  runShellCommand(sessionId: string, command: string, shellRunId: string): void {
     const { sessions, shellRunner, archiver } = this.dependencies;
+    if (shellRunner.hasShellRun(shellRunId)) {
+      return;
+    }
     const session = sessions.getRow(sessionId);
     archiver.assertNotArchived(session);
     assertWorktreeExists(session);
-    void shellRunner.runCommand(session, command);
+    void shellRunner.runCommand(session, command, shellRunId);
   }
 }

@@ -5,6 +5,7 @@ import type { AgentAdapter, AgentRun } from '../../agents/agent-adapter';
 import type { AgentTool } from '../../agents/agent-tool';
 import type { AttachmentStore } from '../../attachments/attachment-store';
 import type { AutonomyStore } from '../../autonomy/autonomy-store';
+import { TRACKING_VARIABLE } from '../../processes/process-registry';
 import type { ServiceContext } from '../../service-context';
 import type { UsageService } from '../../usage/usage-service';
 import { createAutonomyInstructions } from './agent-instructions';
@@ -68,7 +69,7 @@ export class AgentConnection {
         .join('\n\n')
         .trim(),
       tools: toolSets.flatMap(({ tools }) => tools),
-      environment: config.agentEnvironment,
+      environment: { ...config.agentEnvironment, [TRACKING_VARIABLE]: this.sink.processTrackingId },
     };
     this.model = session.model;
     const start = getAdapter(session)

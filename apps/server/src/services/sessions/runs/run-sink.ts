@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
 import type { Logger } from 'pino';
@@ -29,9 +30,11 @@ export function toFailedOutcome(error: unknown): TurnOutcome {
 /** Receives the output of one agent process and tracks its state. Emits `change` when that state changes. */
 export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
   readonly processOwnerId: string;
+  readonly processTrackingId = randomUUID();
   hasConversation = false;
   /** True from the start of a turn until `takeTurnOutcome`. */
   isTurnOpen = false;
+  private readonly writeFailureController = new AbortController();
   private turnOutcome: TurnOutcome | null = null;
   private exitOutcome: TurnOutcome | null = null;
 
@@ -78,17 +81,16 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
     try {
       this.recorder.recordEvent(event);
     } catch (error) {
-      // A run must not continue with a transcript or a spend that is incomplete.
-      this.dependencies.logger.error(
-        { err: error, sessionId: this.sessionId },
-        'storing an agent event failed',
-      );
-      this.endTurn(toFailedOutcome(error));
+      this.handleWriteFailure(error);
     }
 
     switch (event.type) {
       case 'process_started':
-        return this.dependencies.processes.trackProcess(this.processOwnerId, event.pid);
+        return this.dependencies.processes.trackProcess({
+          pid: event.pid,
+          ownerId: this.processOwnerId,
+          trackingId: this.processTrackingId,
+        });
       case 'turn_started':
         // A turn that starts before the last one's outcome is taken continues that one.
         if (this.turnOutcome?.status === 'completed') {
@@ -109,14 +111,14 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
   async authorizeAction(action: AgentAction, signal: AbortSignal): Promise<ActionAuthorization> {
     this.openTurn();
     try {
-      const requestSignal = AbortSignal.any([signal, this.runSignal]);
+      const requestSignal = AbortSignal.any([signal, this.runSignal, this.writeFailureController.signal]);
       const result = await authorizeAction(this.dependencies, this.sessionId, action, requestSignal);
       if (result.isAllowed && result.allowedBy) {
         this.recorder.recordAuthorization(action.toolCallId, result.allowedBy);
       }
       return result;
     } catch (error) {
-      this.dependencies.logger.error({ err: error, sessionId: this.sessionId }, 'storing a request failed');
+      this.handleWriteFailure(error);
       return { isAllowed: false, message: 'The server could not ask the user, so this action did not run.' };
     }
   }
@@ -127,6 +129,13 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
     return requestSignal.aborted
       ? null
       : this.dependencies.questions.askQuestions(this.sessionId, agentQuestions, requestSignal);
+  }
+
+  /** A run must not continue, or be allowed an action, with a transcript or a spend that is incomplete. */
+  private handleWriteFailure(error: unknown): void {
+    this.dependencies.logger.error({ err: error, sessionId: this.sessionId }, 'storing agent output failed');
+    this.endTurn(toFailedOutcome(error));
+    this.writeFailureController.abort();
   }
 
   /** The first outcome wins, so that the end of a turn does not hide a failure within it. */

@@ -5,8 +5,8 @@ import { constants } from 'node:os';
 import type { ShellPayload } from '@pennant/shared';
 import { eq } from 'drizzle-orm';
 
-import { openShellRuns, type SessionRow } from '../../../db/schema/sessions';
-import type { ProcessRegistry } from '../../processes/process-registry';
+import { shellRuns, type SessionRow } from '../../../db/schema/sessions';
+import { type ProcessRegistry, TRACKING_VARIABLE } from '../../processes/process-registry';
 import type { ServiceContext } from '../../service-context';
 import type { TranscriptStore } from '../../transcripts/transcript-store';
 import type { ChangePublisher } from '../change-publisher';
@@ -17,7 +17,7 @@ const OUTPUT_DRAIN_TIMEOUT_MS = 500;
 const SPAWN_FAILURE_EXIT_CODE = 127;
 const SIGNAL_EXIT_CODE_OFFSET = 128;
 
-type ShellRun = typeof openShellRuns.$inferSelect;
+type ShellRun = Pick<typeof shellRuns.$inferSelect, 'id' | 'sessionId'>;
 
 interface ShellRunnerDependencies extends Pick<ServiceContext, 'config' | 'database' | 'logger'> {
   publisher: ChangePublisher;
@@ -59,12 +59,23 @@ export class ShellRunner {
 
   constructor(private readonly dependencies: ShellRunnerDependencies) {}
 
+  hasShellRun(shellRunId: string): boolean {
+    return (
+      this.dependencies.database.select().from(shellRuns).where(eq(shellRuns.id, shellRunId)).get() !==
+      undefined
+    );
+  }
+
   /** Resolves with the exit code. Throws at once, and runs nothing, if the command cannot be stored. */
-  runCommand(session: Pick<SessionRow, 'id' | 'worktree'>, command: string): Promise<number> {
+  runCommand(
+    session: Pick<SessionRow, 'id' | 'worktree'>,
+    command: string,
+    shellRunId: string = randomUUID(),
+  ): Promise<number> {
     const { config, database, logger, publisher, processes } = this.dependencies;
-    const shellRun = { id: randomUUID(), sessionId: session.id };
+    const shellRun = { id: shellRunId, sessionId: session.id };
     publisher.runTransaction(() => {
-      database.insert(openShellRuns).values(shellRun).run();
+      database.insert(shellRuns).values(shellRun).run();
       this.appendEvent(shellRun, command, { phase: 'command' });
     });
     // These writes happen in timers and stream callbacks, where an error would end the server.
@@ -76,15 +87,16 @@ export class ShellRunner {
       }
     };
 
+    const trackingId = randomUUID();
     const child = spawn(command, {
       shell: config.agentEnvironment.SHELL || true,
       cwd: session.worktree,
-      env: config.agentEnvironment,
+      env: { ...config.agentEnvironment, [TRACKING_VARIABLE]: trackingId },
       stdio: ['ignore', 'pipe', 'pipe'],
       detached: true,
     });
     if (child.pid !== undefined) {
-      processes.trackProcess(getProcessOwnerId(session.id), child.pid);
+      processes.trackProcess({ pid: child.pid, ownerId: getProcessOwnerId(session.id), trackingId });
     }
     const output = new ShellOutputBuffer((text) =>
       attemptWrite(() => this.appendEvent(shellRun, text, { phase: 'output' })),
@@ -110,7 +122,8 @@ export class ShellRunner {
 
   /** Stores the `exit` event of each command that the last server process left running. */
   closeOrphanedRuns(): void {
-    for (const shellRun of this.dependencies.database.select().from(openShellRuns).all()) {
+    const { database } = this.dependencies;
+    for (const shellRun of database.select().from(shellRuns).where(eq(shellRuns.isOpen, true)).all()) {
       this.closeRun(shellRun, SIGNAL_EXIT_CODE_OFFSET + constants.signals.SIGTERM);
     }
   }
@@ -118,7 +131,7 @@ export class ShellRunner {
   private closeRun(shellRun: ShellRun, exitCode: number): void {
     const { database, publisher } = this.dependencies;
     publisher.runTransaction(() => {
-      database.delete(openShellRuns).where(eq(openShellRuns.id, shellRun.id)).run();
+      database.update(shellRuns).set({ isOpen: false }).where(eq(shellRuns.id, shellRun.id)).run();
       this.appendEvent(shellRun, '', { phase: 'exit', exitCode });
     });
   }
