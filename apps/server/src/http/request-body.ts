@@ -22,12 +22,17 @@ async function readText(request: IncomingMessage, maxBodyBytes: number): Promise
   }
 }
 
+/** UTF-8 cannot encode half of a surrogate pair, so SQLite would alter it and model providers reject it. */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.toWellFormed() : value;
+}
+
 /** Ignores Content-Type, so `curl -d` works without the header. An empty body is undefined. */
 export async function readJsonBody(request: IncomingMessage, maxBodyBytes: number): Promise<unknown> {
   // trim() also removes a byte order mark.
   const text = (await readText(request, maxBodyBytes)).trim();
   try {
-    return text ? JSON.parse(text) : undefined;
+    return text ? JSON.parse(text, replaceLoneSurrogates) : undefined;
   } catch {
     // The parser's message quotes the body, which can hold a secret.
     throw new ApiError('invalid_request', 'body must be valid JSON');

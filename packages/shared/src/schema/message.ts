@@ -18,9 +18,7 @@ export const queuedMessageSchema = z.object({
 });
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
-export const shellRequestSchema = z.object({
-  command: textSchema.refine((command) => !command.includes('\0'), 'must not contain a NUL character'),
-});
+export const shellRequestSchema = z.object({ command: textSchema });
 
 export const MESSAGE_ENDPOINTS = {
   sendMessage: {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { MAX_TEXT_LENGTH } from '../limits';
-import { pathSchema } from './primitives';
+import { nulFreeStringSchema, pathSchema } from './primitives';
 
 export const worktreeSchema = z.object({
   path: z.string(),
@@ -24,7 +24,7 @@ export const repoSettingsSchema = z.object({
   repo: pathSchema,
   /** Relative to the repository root. */
   copyPaths: z.array(pathSchema).max(100),
-  setupCommand: z.string().max(MAX_TEXT_LENGTH).nullable(),
+  setupCommand: nulFreeStringSchema.max(MAX_TEXT_LENGTH).nullable(),
 });
 export type RepoSettings = z.infer<typeof repoSettingsSchema>;
 

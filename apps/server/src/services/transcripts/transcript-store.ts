@@ -99,7 +99,15 @@ export class TranscriptStore {
   /** Stores the event with the session's next `seq`, and broadcasts it after the commit. */
   appendEvent(sessionId: string, draft: TranscriptEventDraft, at = new Date().toISOString()): void {
     const seq = this.getLastSeq(sessionId) + 1;
-    const fullEvent = { ...draft, id: getEventId(sessionId, seq), sessionId, seq, at };
+    // A lone surrogate would make the broadcast text differ from the stored one.
+    const fullEvent = {
+      ...draft,
+      text: draft.text.toWellFormed(),
+      id: getEventId(sessionId, seq),
+      sessionId,
+      seq,
+      at,
+    };
     const fullByteCount = getJsonByteCount(fullEvent);
     const isOversized = fullByteCount > MAX_INLINE_EVENT_BYTES;
     const event = isOversized ? truncateEvent(fullEvent) : fullEvent;
