@@ -6,6 +6,7 @@ import { SAMPLE_TASKS, type SampleTask } from './sample-tasks';
 
 const TODO_TEXTS = ['Find the cause', 'Apply the fix', 'Run the tests'];
 const RUN_TESTS: MockToolCall = { type: 'shell', command: 'npm test' };
+const REVIEW_PATTERN = /\breview/i;
 const RETRY_PATTERN = /\b(again|continue|go ahead|proceed|resume|retry|yes|fix)\b/i;
 
 /** Plays a coding task on a sample repository for any first prompt, and answers follow-ups by keyword. */
@@ -142,13 +143,17 @@ function createFollowUpResponses(request: MockRequest, task: SampleTask): MockRe
   if (/\btest/i.test(prompt)) {
     return [{ text: 'Running the tests.', toolCalls: [RUN_TESTS] }, { text: describeTestRun(request) }];
   }
-  if (/\breview/i.test(prompt)) {
+  if (REVIEW_PATTERN.test(prompt)) {
+    // Codex requires a new name for each subagent.
+    const reviewCount = request.prompts.filter((text) => REVIEW_PATTERN.test(text)).length;
     const responses: MockResponse[] = [
       { toolCalls: [{ type: 'read', path: task.sourcePath }] },
       { text: task.finding },
     ];
     return [
-      { toolCalls: [{ type: 'subagent', task: `Review ${task.sourcePath}`, responses }] },
+      {
+        toolCalls: [{ type: 'subagent', task: `Review ${task.sourcePath}, pass ${reviewCount}`, responses }],
+      },
       { text: `The review raised one point. ${task.finding}` },
     ];
   }

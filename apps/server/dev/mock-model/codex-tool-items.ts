@@ -3,6 +3,9 @@ import { createId, type MockToolCall } from './mock-script';
 /** Tools that a model calls directly even in code mode. */
 const DIRECT_TOOL_PATTERN = /^request_user_input/;
 
+/** A real model polls a script that yields while it awaits approval. A scripted one cannot, so none yields. */
+const SCRIPT_PRAGMA = '// @exec: {"yield_time_ms": 86400000}';
+
 function createFunctionCall(name: string, input: object, namespace?: string): object {
   return {
     type: 'function_call',
@@ -32,7 +35,7 @@ export function createCodexToolItems(toolCall: MockToolCall, isCodeMode: boolean
       return [
         createCustomCall(
           'exec',
-          `const result = await tools.${name}(${JSON.stringify(input)}); text(result.output ?? result);`,
+          `${SCRIPT_PRAGMA}\nconst result = await tools.${name}(${JSON.stringify(input)}); text(result.output ?? result);`,
         ),
       ];
     }

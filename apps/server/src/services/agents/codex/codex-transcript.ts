@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import type { TranscriptEventDraft } from '@pennant/shared';
+import type { ToolKind, TranscriptEventDraft } from '@pennant/shared';
 
 import type { AgentEvent } from '../agent-event';
 import { createToolCallDraft, describeTodoList, type ToolCallDescription } from '../describe-tool-call';
@@ -12,6 +12,7 @@ import { unwrapShellCommand } from './unwrap-shell-command';
 
 interface OpenCall {
   threadId: string;
+  toolKind: ToolKind;
   /** True for a command or subagent, which can outlast the turn that started it. */
   isRunning: boolean;
   fileEditAction?: FileEditAction;
@@ -30,7 +31,7 @@ export class CodexTranscript {
   addCall(threadId: string, toolCallId: string, description: ToolCallDescription): OpenCall {
     let call = this.openCalls.get(toolCallId);
     if (!call) {
-      call = { threadId, isRunning: false };
+      call = { threadId, toolKind: description.toolKind, isRunning: false };
       this.openCalls.set(toolCallId, call);
       const parentToolCallId = this.subagentsByThreadId.get(threadId)?.toolCallId;
       this.addDraft(createToolCallDraft(toolCallId, description, parentToolCallId));
@@ -119,8 +120,9 @@ export class CodexTranscript {
   /** Ends the thread's calls for which Codex sends no result. */
   handleTurnCompletion(threadId: string, isCompleted: boolean): void {
     for (const [toolCallId, call] of this.openCalls) {
-      if (call.threadId === threadId && !(call.isRunning && isCompleted))
-        this.addResult(toolCallId, '', !isCompleted);
+      if (call.threadId !== threadId || (call.isRunning && isCompleted)) continue;
+      // A command without an item never started.
+      this.addResult(toolCallId, '', !isCompleted || call.toolKind === 'shell');
     }
     const subagent = this.subagentsByThreadId.get(threadId);
     if (subagent) this.addResult(subagent.toolCallId, subagent.lastMessage, !isCompleted);
