@@ -9,6 +9,7 @@ import { MachineService, type WakeDestination } from './services/machines/machin
 import { SleepInhibitor, type SleepInhibitorCommand } from './services/machines/sleep-inhibitor';
 import { NoteService } from './services/notes/note-service';
 import { createNoteTools, NOTE_INSTRUCTIONS } from './services/notes/note-tools';
+import { PushService } from './services/push/push-service';
 import { createResultServices } from './services/results/create-result-services';
 import { createFindingTool, FINDING_INSTRUCTIONS } from './services/results/finding-tool';
 import { ScheduleService } from './services/schedules/schedule-service';
@@ -54,6 +55,7 @@ export function createServices(
       launcher.launchSession(options, { launchSource: 'schedule', sessionId }),
     hasSession: (sessionId) => sessions.findRow(sessionId) !== undefined,
   });
+  const push = new PushService(context, sessionServices);
   const terminals = new TerminalService(context.config, (sessionId) => views.getSession(sessionId).worktree);
   const sleepInhibitor = sleepInhibitorCommand && new SleepInhibitor(context, sleepInhibitorCommand);
 
@@ -67,6 +69,7 @@ export function createServices(
     idempotency: new IdempotencyStore(context.database),
     machines: new MachineService(context, wakeDestination),
     notes,
+    push,
     schedules,
     terminals,
 
@@ -74,6 +77,7 @@ export function createServices(
     async start(): Promise<void> {
       sleepInhibitor?.start();
       void gitServices.repoCatalog.refresh();
+      push.start();
       await sessionServices.startSessions();
       schedules.start();
     },
@@ -83,6 +87,7 @@ export function createServices(
       terminals.stop();
       await schedules.stop();
       await sessionServices.stopSessions();
+      await push.stop();
       await resultServices.changeTracker.waitUntilIdle();
       sleepInhibitor?.stop();
     },

@@ -9,6 +9,7 @@ import type { Config } from '../config';
 import { listenOnPort } from '../http/listen';
 import type { AgentAdapter } from '../services/agents/agent-adapter';
 import { findProgram } from '../services/agents/agent-process';
+import { checkPushTransport } from '../services/push/check-push-transport';
 import { withDeviceStore } from './device-store';
 import { getLocalUrl } from './server-url';
 
@@ -97,6 +98,11 @@ export function createDiagnosticChecks(config: Config, agentAdapters: AgentAdapt
       remedy: 'Set PENNANT_REPO_ROOTS to readable directories, separated by colons.',
     })),
     { name: 'Port', run: () => checkPort(config) },
+    {
+      name: 'Push',
+      run: () => checkPushTransport(config),
+      remedy: 'Correct the PENNANT_APNS_* or PENNANT_PUSH_RELAY_* settings. See docs/push.md.',
+    },
     ...agentAdapters.map((adapter) => ({
       name: `Agent ${adapter.agentType}`,
       run: () => checkAgent(adapter, config),

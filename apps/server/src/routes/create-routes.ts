@@ -4,6 +4,7 @@ import { createDeviceRoutes } from './device-routes';
 import { createMachineRoutes } from './machine-routes';
 import { createNoteRoutes } from './note-routes';
 import { createPermissionRoutes } from './permission-routes';
+import { createPushRoutes } from './push-routes';
 import { createRepoRoutes } from './repo-routes';
 import { createResultRoutes } from './result-routes';
 import { createScheduleRoutes } from './schedule-routes';
@@ -16,6 +17,7 @@ const ROUTE_FACTORIES = [
   createMachineRoutes,
   createNoteRoutes,
   createPermissionRoutes,
+  createPushRoutes,
   createRepoRoutes,
   createResultRoutes,
   createScheduleRoutes,
