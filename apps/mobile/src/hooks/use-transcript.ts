@@ -4,10 +4,10 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { getQueryKey } from '../services/query-keys';
 import {
-  fetchNewEvents,
   getFirstSeq,
   getLastSeq,
   mergeEvents,
+  syncEvents,
   type EventPageFetcher,
 } from '../services/transcript-sync';
 import { useAppServices } from './use-app-services';
@@ -27,7 +27,7 @@ export function useTranscript(serverId: string, sessionId: string) {
   const { queryClient } = services;
   const isSocketConnected = useIsSocketConnected(serverId);
   const pollIntervalMs = usePollIntervalMs(serverId);
-  const [hasGap, setHasGap] = useState(false);
+  const [isSyncRequired, setIsSyncRequired] = useState(false);
   const queryKey = useMemo(() => [...getQueryKey(serverId, 'listEvents'), sessionId], [serverId, sessionId]);
 
   const getCachedEvents = useCallback(
@@ -39,11 +39,7 @@ export function useTranscript(serverId: string, sessionId: string) {
 
   const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
     queryKey,
-    queryFn: async () => {
-      const newEvents = await fetchNewEvents(fetchPage, getLastSeq(getCachedEvents()));
-      // The cache is read again because the socket can append during the request.
-      return mergeEvents(getCachedEvents(), newEvents) ?? newEvents;
-    },
+    queryFn: () => syncEvents(fetchPage, getCachedEvents),
     staleTime: 0,
     // Events are immutable, so a deep comparison of the whole range would find nothing to share.
     structuralSharing: false,
@@ -74,27 +70,24 @@ export function useTranscript(serverId: string, sessionId: string) {
       if (event.seq === getLastSeq(events) + 1) {
         queryClient.setQueryData(queryKey, events.concat(event));
       } else if (event.seq > getLastSeq(events)) {
-        setHasGap(true);
+        setIsSyncRequired(true);
       }
     });
-    channel.emit('session:subscribe', { sessionId }, (response) => {
-      if ('error' in response || response.lastSeq > getLastSeq(getCachedEvents())) {
-        setHasGap(true);
-      }
-    });
+    // The server can have stored or lost events while the socket was down.
+    channel.emit('session:subscribe', { sessionId }, () => setIsSyncRequired(true));
     return () => {
       unsubscribe();
       channel.emit('session:unsubscribe', { sessionId });
     };
   }, [getCachedEvents, isSocketConnected, queryClient, queryKey, serverId, services, sessionId]);
 
-  // A request that started before the gap was seen can miss it, so another one follows.
+  // A request that is already in flight can miss the events in question, so another one follows.
   useEffect(() => {
-    if (hasGap && !isFetching) {
-      setHasGap(false);
+    if (isSyncRequired && !isFetching) {
+      setIsSyncRequired(false);
       void refetch();
     }
-  }, [hasGap, isFetching, refetch]);
+  }, [isSyncRequired, isFetching, refetch]);
 
   const hasOlderEvents = data !== undefined && getFirstSeq(data) > 1;
   return {

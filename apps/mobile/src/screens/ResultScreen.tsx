@@ -1,5 +1,6 @@
 import { ACTIVE_SESSION_STATUSES, type Session } from '@pennant/shared';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,8 +42,12 @@ export function ResultScreen({ route }: NativeStackScreenProps<RootStackParamLis
     { params: { id: sessionId } },
     { isPolled: isActive, isStoredOffline: true },
   );
-  const { data: result, error } = query;
-  const retryProps = { onRetry: () => void query.refetch(), isRetrying: query.isFetching };
+  const { data: result, error, refetch } = query;
+  // Polling stops when the run ends, which can be seconds after the last poll.
+  useEffect(() => {
+    void refetch({ cancelRefetch: false });
+  }, [isActive, refetch]);
+  const retryProps = { onRetry: () => void refetch(), isRetrying: query.isFetching };
 
   return (
     <Screen

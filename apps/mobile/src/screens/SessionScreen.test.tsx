@@ -30,7 +30,7 @@ test('removes the cap banner after raising the cap for this run', async () => {
   fireEvent.changeText(await screen.findByLabelText('New cap'), '7,50');
   await pressControl('button', 'Raise for this run');
 
-  await waitFor(() => expect(screen.queryByText(/Cap reached/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Cap reached/)).not.toBeOnTheScreen());
   expect(server.sessions[0].spendCapUsd).toBe(7.5);
 });
 

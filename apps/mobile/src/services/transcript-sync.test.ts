@@ -1,5 +1,5 @@
 import { createEventRange } from '../../test/fixtures/events';
-import { fetchNewEvents, mergeEvents } from './transcript-sync';
+import { mergeEvents, syncEvents } from './transcript-sync';
 
 function createPageFetcher(storedEvents, pageSize = 200) {
   return async ({ after }) =>
@@ -33,22 +33,33 @@ describe('mergeEvents', () => {
   });
 });
 
-describe('fetchNewEvents', () => {
+describe('syncEvents', () => {
   test('returns only the newest page when nothing is cached', async () => {
     const fetchPage = createPageFetcher(createEventRange(1, 1000));
 
-    expect(await fetchNewEvents(fetchPage, 0)).toEqual(createEventRange(801, 1000));
+    expect(await syncEvents(fetchPage, () => [])).toEqual(createEventRange(801, 1000));
   });
 
   test('continues past a page that the size limit shortened', async () => {
     const fetchPage = createPageFetcher(createEventRange(1, 20), 4);
 
-    expect(await fetchNewEvents(fetchPage, 10)).toEqual(createEventRange(11, 20));
+    expect(await syncEvents(fetchPage, () => createEventRange(1, 10))).toEqual(createEventRange(1, 20));
   });
 
-  test('restarts from the newest page when lastSeq is far behind', async () => {
+  test('restarts from the newest page when the cache is far behind', async () => {
     const fetchPage = createPageFetcher(createEventRange(1, 5000));
 
-    expect(await fetchNewEvents(fetchPage, 10)).toEqual(createEventRange(4801, 5000));
+    expect(await syncEvents(fetchPage, () => createEventRange(1, 10))).toEqual(createEventRange(4801, 5000));
+  });
+
+  test('replaces the cache when the server has reused its seq values for other events', async () => {
+    const storedEvents = createEventRange(1, 5).map((event) => ({
+      ...event,
+      at: '2027-02-01T00:00:00.000Z',
+    }));
+
+    expect(await syncEvents(createPageFetcher(storedEvents), () => createEventRange(1, 3))).toEqual(
+      storedEvents,
+    );
   });
 });

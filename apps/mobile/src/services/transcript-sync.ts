@@ -34,21 +34,41 @@ export function mergeEvents(events: TranscriptEvent[], page: TranscriptEvent[]):
   return olderEvents.length + newerEvents.length === 0 ? events : olderEvents.concat(events, newerEvents);
 }
 
-/** Returns the events after `lastSeq`, or only the newest page when `lastSeq` is 0 or far behind. */
-export async function fetchNewEvents(
+/**
+ * Returns the events after `lastEvent`. Returns null when there are too many, or when the server no
+ * longer has `lastEvent`, as after a backup is restored.
+ */
+async function fetchEventsAfter(
   fetchPage: EventPageFetcher,
-  lastSeq: number,
-): Promise<TranscriptEvent[]> {
-  if (lastSeq > 0) {
-    const newEvents: TranscriptEvent[] = [];
-    // The server also limits a page by size, so only an empty page proves the end.
-    for (let pageIndex = 0; pageIndex < MAX_CATCH_UP_PAGE_COUNT; pageIndex++) {
-      const page = await fetchPage({ after: lastSeq + newEvents.length, limit: MAX_EVENT_PAGE_COUNT });
-      if (page.length === 0) {
-        return newEvents;
-      }
-      newEvents.push(...page);
-    }
+  lastEvent: TranscriptEvent,
+): Promise<TranscriptEvent[] | null> {
+  const [storedEvent, ...newEvents] = await fetchPage({
+    after: lastEvent.seq - 1,
+    limit: MAX_EVENT_PAGE_COUNT,
+  });
+  if (storedEvent?.at !== lastEvent.at) {
+    return null;
   }
-  return fetchPage({ limit: MAX_EVENT_PAGE_COUNT });
+  // The server also limits a page by size, so only a page with nothing new proves the end.
+  let page = newEvents;
+  for (let pageCount = 1; page.length > 0; pageCount++) {
+    if (pageCount === MAX_CATCH_UP_PAGE_COUNT) {
+      return null;
+    }
+    page = await fetchPage({ after: getLastSeq(newEvents), limit: MAX_EVENT_PAGE_COUNT });
+    newEvents.push(...page);
+  }
+  return newEvents;
+}
+
+/** Returns the cached events brought up to date, or only the newest page when they cannot be continued. */
+export async function syncEvents(
+  fetchPage: EventPageFetcher,
+  getCachedEvents: () => TranscriptEvent[],
+): Promise<TranscriptEvent[]> {
+  const [lastEvent] = getCachedEvents().slice(-1);
+  const newEvents = lastEvent && (await fetchEventsAfter(fetchPage, lastEvent));
+  // The cache is read again because the socket can append during the requests.
+  const mergedEvents = newEvents && mergeEvents(getCachedEvents(), newEvents);
+  return mergedEvents ?? fetchPage({ limit: MAX_EVENT_PAGE_COUNT });
 }

@@ -153,7 +153,7 @@ test('cancels a queued follow-up', async () => {
 
   await pressControl('button', 'Cancel queued follow-up: Add a test');
 
-  await waitFor(() => expect(screen.queryByText('Add a test')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Add a test')).not.toBeOnTheScreen());
 });
 
 test('says why a terminal session takes no follow-up', async () => {

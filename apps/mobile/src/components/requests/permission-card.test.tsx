@@ -201,3 +201,12 @@ test('shows a minimized card again when another request arrives', async () => {
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
 });
+
+test('removes the other pending requests when the session stops', async () => {
+  const { server, renderSession, updateSession } = createWaitingServer(THREE_PERMISSIONS);
+  await renderSession();
+
+  act(() => server.emit('session', updateSession({ status: 'stopped', pendingPermissions: [] })));
+
+  await waitFor(() => expect(screen.queryByText(/^Run the \w+ command/)).not.toBeOnTheScreen());
+});
