@@ -10,6 +10,9 @@ import { isStorageFullError, OperatorError, STORAGE_FULL_MESSAGE } from './error
 import { removeNpmVariables } from './npm-environment';
 import { SERVER_VERSION } from './package-info';
 
+// A log that cannot be written, because its disk is full or its reader has exited, must not end the server.
+process.stderr.on('error', () => {});
+
 const getConfig = () => loadConfig(removeNpmVariables(process.env));
 
 const program = new Command('npm run server --')

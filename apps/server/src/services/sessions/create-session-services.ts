@@ -71,6 +71,7 @@ export function createSessionServices(context: ServiceContext, options: SessionS
     async stopSessions(): Promise<void> {
       // A run that is in its set-up command ends only when that command does.
       await Promise.all([supervisor.shutDown(), shellRunner.terminateCommands(), models.waitForRefreshes()]);
+      stores.lifecycle.cancelRetries();
     },
   };
 }

@@ -7,6 +7,7 @@ import { classifyAction } from '../permissions/classifier/classify-action';
 import { PermissionBroker } from '../permissions/permission-broker';
 import { QuestionBroker } from '../permissions/question-broker';
 import type { ServiceContext } from '../service-context';
+import { StorageReserve } from '../storage-reserve';
 import { TranscriptStore } from '../transcripts/transcript-store';
 import { PriceTable } from '../usage/price-table';
 import { UsageService } from '../usage/usage-service';
@@ -31,7 +32,17 @@ export function createSessionStores({ config, database, eventBus, logger, machin
   const publisher = new ChangePublisher({ database, eventBus }, views);
   const sessions = new SessionStore(database, publisher);
   const transcripts = new TranscriptStore(database, publisher);
-  const stores = { autonomy, priceTable, allowRules, views, publisher, sessions, transcripts };
+  const storageReserve = new StorageReserve(config.dataDirectory);
+  const stores = {
+    storageReserve,
+    autonomy,
+    priceTable,
+    allowRules,
+    views,
+    publisher,
+    sessions,
+    transcripts,
+  };
 
   const messageQueue = new MessageQueue({ ...stores, database });
   const permissions = new PermissionBroker({ ...stores, database });

@@ -1,5 +1,6 @@
 import type { SessionRow } from '../../db/schema/sessions';
 import type { ChangeTracker } from '../results/change-tracker';
+import type { StorageReserve } from '../storage-reserve';
 import type { TranscriptStore } from '../transcripts/transcript-store';
 import type { ChangePublisher } from './change-publisher';
 import type { MessageQueue } from './message-queue';
@@ -10,6 +11,7 @@ import type { ShellRunner } from './shell/shell-runner';
 
 interface RecoveryDependencies {
   publisher: ChangePublisher;
+  storageReserve: StorageReserve;
   sessions: SessionStore;
   transcripts: TranscriptStore;
   messageQueue: MessageQueue;
@@ -43,11 +45,13 @@ function recoverSession(dependencies: RecoveryDependencies, session: SessionRow)
  * consistent when the call returns. The promise resolves once orphaned processes have exited.
  */
 export async function recoverSessions(dependencies: RecoveryDependencies): Promise<void> {
-  const { sessions, supervisor, shellRunner, changeTracker } = dependencies;
+  const { sessions, supervisor, shellRunner, changeTracker, storageReserve } = dependencies;
   const orphanTermination = supervisor.terminateOrphans();
-  shellRunner.closeOrphanedRuns();
+  storageReserve.runCriticalWrite(() => shellRunner.closeOrphanedRuns());
   const interruptedSessions = sessions.listActiveRows();
-  interruptedSessions.forEach((session) => recoverSession(dependencies, session));
+  for (const session of interruptedSessions) {
+    storageReserve.runCriticalWrite(() => recoverSession(dependencies, session));
+  }
 
   await orphanTermination;
   for (const session of interruptedSessions) {

@@ -3,12 +3,21 @@ import type { SystemPayload } from '@pennant/shared';
 import type { TurnOutcome } from '../agents/agent-event';
 import type { PermissionBroker } from '../permissions/permission-broker';
 import type { QuestionBroker } from '../permissions/question-broker';
+import type { StorageReserve } from '../storage-reserve';
 import type { TranscriptStore } from '../transcripts/transcript-store';
 import type { ChangePublisher } from './change-publisher';
 import type { MessageQueue } from './message-queue';
 import type { SessionStore } from './session-store';
 
+const END_RETRY_INTERVAL_MS = 1000;
+
+interface SessionEnd {
+  status: 'stopped' | 'failed';
+  reason: SystemPayload;
+}
+
 interface SessionLifecycleDependencies {
+  storageReserve: StorageReserve;
   machineName: string;
   publisher: ChangePublisher;
   sessions: SessionStore;
@@ -20,9 +29,12 @@ interface SessionLifecycleDependencies {
 
 /** The stored side of each status change. It starts and stops no process. */
 export class SessionLifecycle {
+  private readonly unstoredEnds = new Map<string, SessionEnd & { retryTimer: NodeJS.Timeout }>();
+
   constructor(private readonly dependencies: SessionLifecycleDependencies) {}
 
   activateSession(sessionId: string, status: 'starting' | 'running'): void {
+    this.retryEnd(sessionId);
     this.dependencies.sessions.updateSession(sessionId, {
       status,
       endedAt: null,
@@ -56,8 +68,45 @@ export class SessionLifecycle {
     });
   }
 
-  /** Queued messages stay in the queue, and are delivered when a follow-up resumes the session. */
-  endSession(sessionId: string, status: 'stopped' | 'failed', reason: SystemPayload): void {
+  /**
+   * Queued messages stay in the queue, and are delivered when a follow-up resumes the session.
+   * When the write throws it is retried in the background, because the session would otherwise stay active.
+   */
+  endSession(sessionId: string, status: SessionEnd['status'], reason: SystemPayload): void {
+    clearTimeout(this.unstoredEnds.get(sessionId)?.retryTimer);
+    this.unstoredEnds.delete(sessionId);
+    try {
+      this.dependencies.storageReserve.runCriticalWrite(() => this.storeEnd(sessionId, { status, reason }));
+    } catch (error) {
+      const retryTimer = setTimeout(() => this.retryEnd(sessionId), END_RETRY_INTERVAL_MS);
+      this.unstoredEnds.set(sessionId, { status, reason, retryTimer });
+      throw error;
+    }
+  }
+
+  expireRequests(sessionId: string): void {
+    this.dependencies.permissions.expireRequests(sessionId);
+    this.dependencies.questions.expireQuestions(sessionId);
+  }
+
+  /** The next start ends the sessions that are still stored as active. */
+  cancelRetries(): void {
+    this.unstoredEnds.forEach(({ retryTimer }) => clearTimeout(retryTimer));
+  }
+
+  private retryEnd(sessionId: string): void {
+    const end = this.unstoredEnds.get(sessionId);
+    if (!end) {
+      return;
+    }
+    try {
+      this.endSession(sessionId, end.status, end.reason);
+    } catch {
+      // The first failure was reported, and `endSession` has scheduled another retry.
+    }
+  }
+
+  private storeEnd(sessionId: string, { status, reason }: SessionEnd): void {
     const { publisher, sessions, transcripts, messageQueue } = this.dependencies;
     publisher.runTransaction(() => {
       this.expireRequests(sessionId);
@@ -71,10 +120,5 @@ export class SessionLifecycle {
         isUnread: status === 'failed' || reason.code === 'server_restarted',
       });
     });
-  }
-
-  expireRequests(sessionId: string): void {
-    this.dependencies.permissions.expireRequests(sessionId);
-    this.dependencies.questions.expireQuestions(sessionId);
   }
 }

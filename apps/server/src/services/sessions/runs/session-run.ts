@@ -3,6 +3,7 @@ import type { QueuedMessage } from '@pennant/shared';
 import type { TurnOutcome } from '../../agents/agent-event';
 import type { RepoCatalog } from '../../git/repo-catalog';
 import type { ChangeTracker } from '../../results/change-tracker';
+import type { StorageReserve } from '../../storage-reserve';
 import type { MessageQueue } from '../message-queue';
 import type { SessionLifecycle } from '../session-lifecycle';
 import { AgentConnection, type AgentConnectionDependencies } from './agent-connection';
@@ -15,6 +16,7 @@ export const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export interface SessionRunDependencies extends AgentConnectionDependencies, WorktreePreparerDependencies {
   slots: AgentSlots;
+  storageReserve: StorageReserve;
   messageQueue: MessageQueue;
   lifecycle: SessionLifecycle;
   changeTracker: ChangeTracker;
@@ -65,8 +67,9 @@ export class SessionRun {
   }
 
   private async runTurns(): Promise<void> {
-    const { lifecycle } = this.dependencies;
+    const { lifecycle, storageReserve } = this.dependencies;
     await this.acquireSlot();
+    await storageReserve.allocate();
     await prepareWorktree(this.dependencies, this.sessionId, this.signal);
     const connection = await AgentConnection.create(this.dependencies, this.sessionId, this.signal);
     this.connection = connection;
