@@ -7,6 +7,7 @@ import { createNativeAdapters } from './src/platform/native/create-native-adapte
 import { createAppServices } from './src/services/app-services';
 
 const services = createAppServices({ platformAdapters: createNativeAdapters(), createDemoBackend });
+services.push.registerBackgroundHandlers();
 
 // The name matches `moduleName` in AppDelegate.swift and MainActivity.kt.
 AppRegistry.registerComponent('Pennant', () => () => createElement(App, { services }));

@@ -3,6 +3,7 @@ import type { Clipboard, HapticFeedback } from '../../src/platform/device';
 import { classifyNetworkFailure } from '../../src/platform/native/classify-network-failure';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
 import { createFakeDeepLinks } from './fake-deep-links';
+import { FakePushGateway } from './fake-push-gateway';
 import { createFakeSecureStorage, createInMemoryKeyValueStorage } from './fake-storage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 
@@ -32,6 +33,7 @@ export function createFakeAdapters() {
     haptics: { playedFeedback, playFeedback: (feedback) => void playedFeedback.push(feedback) },
     appearance: { setColorScheme: () => undefined },
     appLock: { isAvailable: async () => true, authenticateUser: async () => true },
+    pushGateway: new FakePushGateway(),
     imagePicker: { pickImages: async () => [] },
     DateTimePicker: FakeDateTimePicker,
     classifyNetworkFailure,

@@ -7,11 +7,13 @@ import { App } from '../../src/App';
 import { createAppServices } from '../../src/services/app-services';
 import { createDemoBackend } from '../demo/create-demo-backend';
 import { createBrowserAdapters } from './adapters/create-browser-adapters';
+import { setFontScale } from './font-scale';
 import { getRootElement } from './root-element';
 import { SystemBars } from './SystemBars';
 
 const platformAdapters = createBrowserAdapters();
 const services = createAppServices({ platformAdapters, createDemoBackend });
+services.push.registerBackgroundHandlers();
 
 window.previewControls = {
   async connectServers(servers) {
@@ -21,6 +23,8 @@ window.previewControls = {
   },
   enterDemo: () => services.serverRegistry.enterDemo(),
   openDeepLink: platformAdapters.deepLinks.openUrl,
+  setFontScale,
+  pushGateway: platformAdapters.pushGateway,
 };
 
 // A phone has its fonts before the first layout.

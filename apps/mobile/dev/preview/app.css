@@ -90,3 +90,10 @@ body > div[style*='safe-area-inset-top'] {
   background: currentColor;
   content: '';
 }
+
+/* A covered screen keeps its layout on a phone. With `display: none`, every row of a virtualized list
+   measures 0 and the list mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,3 +1,5 @@
+import type { FakePushGateway } from '../fakes/fake-push-gateway';
+
 export interface PreviewServer {
   name: string;
   baseUrl: string;
@@ -15,6 +17,9 @@ export interface PreviewControls {
   connectServers(servers: readonly PreviewServer[]): Promise<void>;
   enterDemo(): void;
   openDeepLink(url: string): void;
+  pushGateway: FakePushGateway;
+  /** 2 is the system's 200% text size. */
+  setFontScale(scale: number): void;
 }
 
 declare global {

@@ -7,7 +7,8 @@ import { useAppServices } from './use-app-services';
 import { useServerStatus } from './use-server-status';
 
 /** Revokes this device's token if the server answers, and removes the server from the phone either way. */
-export function useDeleteServer({ id: serverId, name }: Server) {
+export function useDeleteServer(server: Server) {
+  const { id: serverId, name } = server;
   const { t } = useTranslation('settings');
   const services = useAppServices();
   const status = useServerStatus(serverId);
@@ -27,8 +28,16 @@ export function useDeleteServer({ id: serverId, name }: Server) {
     }
   }
 
+  /** Revoking the token also ends the server's pushes, so a failure here is not reported. */
+  async function tryDisablePush(): Promise<void> {
+    if (status !== 'online') return;
+    await services.push.disablePush(server).catch(() => undefined);
+  }
+
   return useMutation({
     async mutationFn() {
+      await tryDisablePush();
+      await services.platformAdapters.pushGateway.unregister(server.machineId);
       const isRevoked = await tryRevokeToken();
       await services.serverRegistry.removeServer(serverId);
       showToast(

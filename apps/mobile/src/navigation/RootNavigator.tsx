@@ -22,6 +22,7 @@ import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useTheme } from '../theme/theme';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTarget } from './use-notification-target';
 import { usePairingLinks } from './use-pairing-links';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -32,6 +33,7 @@ export function RootNavigator() {
   const hasServers = useServers().length > 0;
   const isDemoActive = useIsDemoActive();
   usePairingLinks(navigationRef);
+  useNotificationTarget(navigationRef);
 
   const navigationTheme = useMemo(
     () => ({

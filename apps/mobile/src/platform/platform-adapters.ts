@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Appearance, AppLock, Clipboard, DeepLinks, DeviceInfo, Haptics } from './device';
 import type { NetworkFailureClassifier } from './network-failure';
 import type { DateTimePicker, ImagePicker } from './pickers';
+import type { PushGateway } from './push-gateway';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
@@ -15,6 +16,7 @@ export interface PlatformAdapters {
   haptics: Haptics;
   appearance: Appearance;
   appLock: AppLock;
+  pushGateway: PushGateway;
   imagePicker: ImagePicker;
   DateTimePicker: DateTimePicker;
   classifyNetworkFailure: NetworkFailureClassifier;

@@ -13,6 +13,7 @@ import { TierSection } from '../components/autonomy/TierSection';
 import { CompactHeader } from '../components/layout/CompactHeader';
 import { QueryContent } from '../components/layout/QueryContent';
 import { ScrollScreen } from '../components/layout/ScrollScreen';
+import { NotificationsSection } from '../components/push/NotificationsSection';
 import { DeleteServerRow } from '../components/settings/DeleteServerRow';
 import { Banner } from '../components/ui/Banner';
 import { IconButton } from '../components/ui/IconButton';
@@ -74,6 +75,7 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
             <>
               <TierSection serverId={serverId} tier={policy.tier} />
               <SpendCapField serverId={serverId} spendCapUsd={policy.spendCapUsd} />
+              <NotificationsSection server={server} />
             </>
           )}
         </QueryContent>

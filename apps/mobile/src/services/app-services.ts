@@ -11,6 +11,7 @@ import { createCredentialStorage } from './credentials';
 import type { DemoBackendFactory } from './demo-backend';
 import { createMachineEntryStore } from './machine-entry-store';
 import { createOfflineCache } from './offline-cache';
+import { createPushService } from './push/push-service';
 import { createServerPool } from './server-pool';
 import { createServerRegistry } from './server-registry';
 import { createSessionCache } from './session-cache';
@@ -80,14 +81,33 @@ export function createAppServices({
     reachabilityStore,
   });
 
+  function sendRequest<Name extends EndpointName>(
+    serverId: string,
+    name: Name,
+    request: EndpointRequest<Name>,
+    options?: RequestOptions,
+  ) {
+    return serverPool.getEntry(serverId).connection.request(name, request, options);
+  }
+
+  const push = createPushService({
+    gateway: platformAdapters.pushGateway,
+    serverStore,
+    request: sendRequest,
+    findServerByMachineId: serverRegistry.findServerByMachineId,
+    isAppLockEnabled: () => settingsStore.getState().isAppLockEnabled,
+  });
+
   /** Returns the function that stops every poll and socket. */
   function start(): () => void {
     // The pool goes first, because starting a poll restores that server's fleet from the offline cache.
     const stopServerPool = serverPool.start();
     const stopEntryUpdates = startEntryUpdates();
+    const stopPush = push.start();
     return () => {
       stopServerPool();
       stopEntryUpdates();
+      stopPush();
     };
   }
 
@@ -102,14 +122,9 @@ export function createAppServices({
     offlineCache,
     serverRegistry,
     machineEntryStore,
+    push,
     start,
-
-    request: <Name extends EndpointName>(
-      serverId: string,
-      name: Name,
-      request: EndpointRequest<Name>,
-      options?: RequestOptions,
-    ) => serverPool.getEntry(serverId).connection.request(name, request, options),
+    request: sendRequest,
 
     /** For an address that the user has just entered, which has no saved `machineId` to check. */
     requestUnsavedServer: <Name extends EndpointName>(

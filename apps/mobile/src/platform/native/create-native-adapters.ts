@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Appearance } from 'react-native';
+import { Appearance, NativeModules, Platform } from 'react-native';
 import { getDeviceNameSync, getUniqueIdSync, getVersion } from 'react-native-device-info';
 
 import type { PlatformAdapters } from '../platform-adapters';
@@ -11,6 +11,8 @@ import { createMmkvKeyValueStorage } from './mmkv-key-value-storage';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { photoLibraryImagePicker } from './photo-library-image-picker';
 import { pulsarHaptics } from './pulsar-haptics';
+import { createApnsGateway } from './push/apns-gateway';
+import { createUnifiedPushGateway } from './push/unified-push-gateway';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
@@ -25,6 +27,10 @@ export function createNativeAdapters(): PlatformAdapters {
         Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
     },
     appLock: keychainAppLock,
+    pushGateway:
+      Platform.OS === 'ios'
+        ? createApnsGateway(NativeModules.ApnsModule)
+        : createUnifiedPushGateway(NativeModules.UnifiedPushModule),
     imagePicker: photoLibraryImagePicker,
     DateTimePicker: NativeDateTimePicker,
     classifyNetworkFailure,

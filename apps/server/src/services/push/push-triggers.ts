@@ -44,10 +44,12 @@ export class PushTriggers {
 
   private handlePermission(permission: PermissionRequest): void {
     const ids = { notificationId: permission.id, sessionId: permission.sessionId, requestId: permission.id };
-    if (permission.status === 'pending' && permission.unconfirmedDecision === null) {
-      this.enqueueSessionMessage({ ...ids, type: 'permission', permission });
-    } else {
+    if (permission.status !== 'pending') {
       this.queue.enqueueMessage({ ...ids, type: 'removal' });
+    } else if (permission.unconfirmedDecision !== null) {
+      this.queue.cancelMessage(permission.id);
+    } else {
+      this.enqueueSessionMessage({ ...ids, type: 'permission', permission });
     }
   }
 

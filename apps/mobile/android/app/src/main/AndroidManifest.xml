@@ -2,6 +2,7 @@
     xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
     <!-- Libraries declare these for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
@@ -36,5 +37,17 @@
             <data android:scheme="pennant" />
         </intent-filter>
       </activity>
+
+      <service android:name=".push.UnifiedPushService" android:exported="false">
+        <intent-filter>
+            <action android:name="org.unifiedpush.android.connector.PUSH_EVENT" />
+        </intent-filter>
+      </service>
+
+      <!-- It reports button presses. If exported, any app could forge an Approve. -->
+      <activity
+        android:name="app.notifee.core.NotificationReceiverActivity"
+        android:exported="false"
+        tools:replace="android:exported" />
     </application>
 </manifest>
