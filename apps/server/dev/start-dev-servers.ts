@@ -39,11 +39,14 @@ interface DevServerOptions {
   serverCount?: number;
   /** The mock model's delay after each streamed event. */
   eventDelayMs?: number;
+  /** Added to each server's variables. */
+  environment?: Record<string, string>;
   appOptions?: Partial<AppOptions>;
 }
 
 /** Starts real servers on loopback and temporary data, with real agents that talk to a scripted model. */
-export async function startDevServers({ serverCount = 2, eventDelayMs, appOptions }: DevServerOptions = {}) {
+export async function startDevServers(options: DevServerOptions = {}) {
+  const { serverCount = 2, eventDelayMs } = options;
   const rootDirectory = await realpath(await mkdtemp(path.join(tmpdir(), 'pennant-dev-')));
   const mockModel = await MockModelServer.start({ defaultScript: playDefaultScript, eventDelayMs });
   const servers: DevServer[] = [];
@@ -57,7 +60,7 @@ export async function startDevServers({ serverCount = 2, eventDelayMs, appOption
   try {
     for (let index = 0; index < serverCount; index += 1) {
       const name = SERVER_NAMES[index] ?? `node-${index + 1}`;
-      servers.push(await startDevServer(name, path.join(rootDirectory, name), mockModel, appOptions));
+      servers.push(await startDevServer(name, path.join(rootDirectory, name), mockModel, options));
     }
   } catch (error) {
     await close();
@@ -70,7 +73,7 @@ async function startDevServer(
   name: string,
   homeDirectory: string,
   mockModel: MockModelServer,
-  appOptions: DevServerOptions['appOptions'],
+  options: DevServerOptions,
 ): Promise<DevServer> {
   const environment = createAgentEnvironment({ homeDirectory, modelUrl: mockModel.url });
   const repos = createSampleRepos(homeDirectory, environment);
@@ -81,11 +84,12 @@ async function startDevServer(
       PENNANT_PORT: '0',
       PENNANT_MACHINE_NAME: name,
       PENNANT_LOG_LEVEL: 'warn',
+      ...options.environment,
     }),
     agentAdapters: createAgentAdapters(),
     middleware: allowPreviewOrigin,
     wakeDestination: { address: HOST, port: DISCARD_PORT },
-    ...appOptions,
+    ...options.appOptions,
   });
   const port = await app.listen();
   const { services, close } = app;
