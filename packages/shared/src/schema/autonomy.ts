@@ -14,7 +14,14 @@ export const actionCategorySchema = z.enum([
 ]);
 export type ActionCategory = z.infer<typeof actionCategorySchema>;
 
-export const approvalReasonSchema = z.enum(['mandatory_approval', 'session_gate', 'spend_cap', 'tier']);
+/** `agent_settings`: the policy allows the action, but an agent in a terminal asks by its own settings. */
+export const approvalReasonSchema = z.enum([
+  'mandatory_approval',
+  'session_gate',
+  'spend_cap',
+  'tier',
+  'agent_settings',
+]);
 export type ApprovalReason = z.infer<typeof approvalReasonSchema>;
 
 export const autonomyTierSchema = z.enum(['off', 'safe', 'medium']);

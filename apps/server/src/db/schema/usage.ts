@@ -24,7 +24,10 @@ function createUsageColumns() {
 export const usageEntries = sqliteTable(
   'usage_entries',
   { ...createUsageColumns(), usageId: text('usage_id').notNull() },
-  (table) => [primaryKey({ columns: [table.sessionId, table.usageId] })],
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.usageId] }),
+    index('usage_entries_usage_id').on(table.usageId),
+  ],
 );
 
 /** The sums of `usageEntries`, updated in the same transaction. */

@@ -32,7 +32,7 @@ interface ActionEvaluatorDependencies {
 type SessionPolicyState = Omit<PolicyInput, 'category' | 'tier' | 'hasAllowRule'>;
 
 /** No allow rule applies to it, because the action might belong to a mandatory category. */
-const FAILED_EVALUATION: ActionEvaluation = {
+export const FAILED_EVALUATION: ActionEvaluation = {
   category: 'other',
   description: 'Run an action that could not be checked',
   decision: { requiresApproval: true, approvalReason: 'tier' },

@@ -69,6 +69,14 @@ export class QuestionBroker {
     return this.resolveQuestion(question, answer);
   }
 
+  /** Stores the answer that an agent in a terminal received. It replaces one that arrived too late. */
+  recordAnswer(questionId: string, answer: string | null): void {
+    const question = this.getQuestion(questionId);
+    if (question.status === 'pending' || question.answer !== answer) {
+      this.resolveQuestion(question, answer);
+    }
+  }
+
   expireQuestions(sessionId: string): void {
     const pendingQuestions = this.dependencies.database
       .select()
