@@ -40,6 +40,22 @@ CREATE TABLE `pairing_codes` (
 	`expires_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `external_processes` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`pid` integer NOT NULL,
+	`start_time` text NOT NULL,
+	`transcript_path` text NOT NULL,
+	`tmux_pane` text,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `imported_rows` (
+	`session_id` text NOT NULL,
+	`row_id` text NOT NULL,
+	PRIMARY KEY(`session_id`, `row_id`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `idempotent_responses` (
 	`scoped_key` text PRIMARY KEY NOT NULL,
 	`request_id` text NOT NULL,
@@ -277,6 +293,7 @@ CREATE TABLE `usage_entries` (
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `usage_entries_usage_id` ON `usage_entries` (`usage_id`);--> statement-breakpoint
 CREATE TABLE `usage_totals` (
 	`session_id` text NOT NULL,
 	`model` text NOT NULL,
