@@ -10,6 +10,9 @@ const { context, classify, runGit } = createClassifierFixture({
   'certificates/root.pem': '-----BEGIN CERTIFICATE-----',
   'hooks/package.json': JSON.stringify({ scripts: { postinstall: 'git reset --hard' } }),
   'options/--force': '',
+  'site/Makefile': 'deploy:\n\t./upload\n',
+  'loop/Makefile': 'include Makefile\ntest:\n\tpytest\n',
+  'schema/reset.sql': 'DROP TABLE orders;\n',
 });
 
 test('treats a plain push as forced when the remote has a forced refspec', async () => {
@@ -50,6 +53,18 @@ test('treats a search of public certificates as a read', async () => {
 
 test('checks the scripts that an install triggers', async () => {
   expect((await classify('npm ci')).category).toBe('irreversible');
+});
+
+test('requires approval for make when the default goal deploys', async () => {
+  expect((await classify('make -C site')).category).toBe('other');
+});
+
+test('reads a makefile that includes itself', async () => {
+  expect((await classify('make -C loop test')).category).toBe('build');
+});
+
+test('finds a destructive statement in a file that a database client runs', async () => {
+  expect((await classify('psql --file=schema/reset.sql')).category).toBe('irreversible');
 });
 
 test('requires approval for a script whose package.json cannot be parsed', async () => {

@@ -45,6 +45,8 @@ const COMPOSITIONS = [
   (command) => `for name in a b; do ${command}; done`,
   (command) => `while false; do ${command}; done`,
   (command) => `case a in a) ${command};; esac`,
+  (command) => `step() { ${command}; }; step`,
+  (command) => `echo ${quoteWords([command])} | sh`,
   (command) => `bash -c ${quoteWords([command])}`,
   (command) => `eval ${quoteWords([command])}`,
   (command) => `find src -exec sh -c ${quoteWords([command])} \\;`,
@@ -79,6 +81,8 @@ test.each([
   ['nested wrappers', `${'nohup '.repeat(3000)}rm -rf src`],
   ['nested loops', `${'for a in 1 2 3 4 5 6 7 8; do '.repeat(15)}ls${'; done'.repeat(15)}`],
   ['wrappers with unknown options', `${'strace ltrace '.repeat(1400)}ls`],
+  ['nested arithmetic', `echo ${'$(('.repeat(6000)}1`],
+  ['a recursive function', 'fork() { fork | fork & }; fork'],
   ['brace expansions', `cat ${'{a,b}'.repeat(4000)}`],
   ['a large range', 'cat {1..99999999}'],
   ['a variable that doubles', `a=xx; ${'a=$a$a; '.repeat(2000)}cat $a`],
@@ -90,6 +94,16 @@ test.each([
 
 test('finds a deletion at the end of 20,000 characters', async () => {
   expect((await classify(`${'cat README.md; '.repeat(1333)}rm a`)).category).toBe('irreversible');
+});
+
+test('lets the event loop run during a long classification', async () => {
+  const events: string[] = [];
+  setImmediate(() => events.push('immediate'));
+
+  await classify('cat README.md; '.repeat(4000));
+  events.push('classified');
+
+  expect(events).toEqual(['immediate', 'classified']);
 });
 
 test('treats a heredoc of 20,000 characters as data', async () => {

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { MANDATORY_APPROVAL_CATEGORIES, type ActionCategory } from '@pennant/shared';
 
 import type { Classification, ClassificationContext } from '../classification';
@@ -15,19 +17,28 @@ const CATEGORIES_BY_STRICTNESS: readonly ActionCategory[] = [
 ];
 
 /** The work that one classification may do. Past a limit, the action requires approval. */
-const WORK_LIMITS = { steps: 15_000, directoryEntries: 60_000, gitQueries: 24 };
+const WORK_LIMITS = { steps: 15_000, directoryEntries: 200_000, gitQueries: 40 };
+const MAX_BLOCKING_MS = 5;
 
 /** Where one part of an action runs. Copies share the mutable members. */
 export interface Scope extends ClassificationContext {
   workingDirectory: string;
   depth: number;
-  /** True inside a package script or a make recipe. */
+  /** True inside a package script, a make recipe or a shell file. */
   isProjectScript: boolean;
   remainingWork: typeof WORK_LIMITS;
-  /** Files that earlier parts of the action write, whose content on disk is therefore stale. */
-  writtenPaths: Set<string>;
+  lastYield: { time: number };
+  /** The predicted content of each file or directory that earlier parts of the action write. */
+  writtenFiles: Map<string, string>;
+  /** The symbolic links that earlier parts of the action create. */
+  createdLinks: Set<string>;
+  /** The git settings that earlier parts of the action save, as `key=value`. */
+  savedGitSettings: string[];
+  /** Checks a call of a function or alias that earlier parts of the action define. */
+  definedCommands: Map<string, (args: string[], scope: Scope) => Promise<unknown>>;
   /** Package scripts and make targets that were already checked. */
   visitedScripts: Set<string>;
+  resolvedPathCache: Map<string, string>;
   gitQueryCache: Map<string, Promise<string | null>>;
   /** Records the classification of one part. The strictest part decides. */
   report(category: ActionCategory, description: string): void;
@@ -44,7 +55,14 @@ export function consumeWork(scope: Scope, kind: keyof typeof WORK_LIMITS, amount
   }
 }
 
-/** Returns the scope of a package script or a make recipe, where only safety-floor commands count. */
+/** Lets other requests run during a long classification. */
+export async function yieldToEventLoop({ lastYield }: Scope): Promise<void> {
+  if (performance.now() - lastYield.time < MAX_BLOCKING_MS) return;
+  await setImmediate();
+  lastYield.time = performance.now();
+}
+
+/** Returns the scope of a package script, a make recipe or a shell file, where only safety-floor commands count. */
 export function enterProjectScript(scope: Scope, workingDirectory: string): Scope {
   return {
     ...scope,
@@ -83,7 +101,12 @@ export async function collectStrictest(
     depth: 0,
     isProjectScript: false,
     remainingWork: { ...WORK_LIMITS },
-    writtenPaths: new Set(),
+    lastYield: { time: performance.now() },
+    writtenFiles: new Map(),
+    createdLinks: new Set(),
+    savedGitSettings: [],
+    definedCommands: new Map(),
+    resolvedPathCache: new Map(),
     visitedScripts: new Set(),
     gitQueryCache: new Map(),
     report: (category, description) => reports.push({ category, description }),

@@ -2,22 +2,28 @@ import path from 'node:path';
 
 import { formatName, isUnknown, UNKNOWN } from '../placeholders';
 import { consumeWork, type Scope } from '../scope';
-import { getFileStats, isInside, resolveFrom } from './resolve-path';
+import { getFileStats, isInside, resolvePhysicalPath } from './resolve-path';
 import { isCredentialPath, isProtectedPath } from './sensitive-paths';
 
-/** `list` reads names and metadata only. `use` may read or write, as a build tool does with its arguments. */
-export type PathAccess = 'list' | 'read' | 'use' | 'write' | 'delete';
+/**
+ * `list` reads names and metadata only. `touch` creates an entry or changes its metadata, but no content.
+ * `use` may read or write, as a build tool does with its arguments.
+ */
+export type PathAccess = 'list' | 'read' | 'use' | 'touch' | 'write' | 'delete';
 
 const VERBS: Record<PathAccess, string> = {
   list: 'List',
   read: 'Read',
   use: 'Use',
+  touch: 'Edit',
   write: 'Edit',
   delete: 'Delete',
 };
 const STREAM_PATH = /^(-|\/dev\/(null|stdin|stdout|stderr|fd\/\d+))$/;
 const DISK_DEVICE = /^\/dev\/(r?disk|[shv]d[a-z]|xvd|nvme|mmcblk|mapper|md\d|loop)/;
 const MAX_PATH_LENGTH = 1024;
+/** A later glob would pass such a file name as an option, or as a forced refspec. */
+const OPTION_LIKE_NAME = /\/(-[^/]*|\+[^/.]*)$/;
 
 function isStreamPath(filePath: string): boolean {
   return STREAM_PATH.test(filePath);
@@ -27,8 +33,18 @@ function isStreamPath(filePath: string): boolean {
 export function resolvePath(scope: Scope, filePath: string): string | null {
   const fullPath = path.isAbsolute(filePath) ? filePath : `${scope.workingDirectory}/${filePath}`;
   if (isUnknown(fullPath) || fullPath.includes('\n') || fullPath.length > MAX_PATH_LENGTH) return null;
-  consumeWork(scope, 'steps');
-  return resolveFrom('/', fullPath);
+  consumeWork(scope, 'steps', 1 + Math.floor(filePath.length / 100));
+  const resolvedPath = scope.resolvedPathCache.get(fullPath) ?? resolvePhysicalPath(fullPath, scope.worktree);
+  scope.resolvedPathCache.set(fullPath, resolvedPath);
+  return resolvedPath;
+}
+
+/** True when an earlier part of the action writes or moves `resolvedPath`, or a directory above it. */
+export function isWritten(scope: Scope, resolvedPath: string): boolean {
+  for (let current = resolvedPath; current !== '/'; current = path.dirname(current)) {
+    if (scope.writtenFiles.has(current)) return true;
+  }
+  return false;
 }
 
 export function getPathStats(scope: Scope, filePath: string) {
@@ -64,10 +80,12 @@ export function checkPath(scope: Scope, filePath: string, access: PathAccess): v
   if (access !== 'delete' && isStreamPath(filePath)) return;
   const resolvedPath = resolvePath(scope, filePath);
   const isInWorktree = resolvedPath !== null && isInside(scope.worktree, resolvedPath);
+  const isSecret = !(access === 'list' && isInWorktree) && isCredential(scope, filePath);
+  if (!isSecret && isInWorktree && (access === 'list' || access === 'read')) return;
   const name = formatPath(scope, filePath);
   const action = `${VERBS[access]} ${name}`;
 
-  if (!(access === 'list' && isInWorktree) && isCredential(scope, filePath)) {
+  if (isSecret) {
     scope.report('credential', `${VERBS[access]} secrets in ${name}`);
   } else if (access === 'delete') {
     scope.report('irreversible', action);
@@ -77,11 +95,11 @@ export function checkPath(scope: Scope, filePath: string, access: PathAccess): v
     scope.report('irreversible', `Overwrite the disk ${name}`);
   } else if (!isInWorktree) {
     scope.report('other', `${action} outside the worktree`);
-  } else if ((access === 'write' || access === 'use') && matchesPath(scope, filePath, isProtectedPath)) {
+  } else if (matchesPath(scope, filePath, isProtectedPath)) {
     scope.report('other', `Change settings or hooks in ${name}`);
-  } else if (access === 'write') {
-    scope.writtenPaths.add(resolvedPath);
-    scope.report('edit', action);
+  } else if (access !== 'use') {
+    if (access === 'write') scope.writtenFiles.set(resolvedPath, UNKNOWN);
+    scope.report(OPTION_LIKE_NAME.test(resolvedPath) ? 'other' : 'edit', action);
   }
 }
 

@@ -18,10 +18,10 @@ export function expandBraces(text: string): string[] {
   return expansions;
 }
 
-/** Compiles `glob`. Matching ignores case, as macOS can. A glob without a slash matches the file name. */
+/** Compiles `glob`. By default, matching ignores case, as macOS can. A glob without a slash matches the file name. */
 export function createGlobMatcher(
   glob: string,
-  { matchesDotfiles = true } = {},
+  { matchesDotfiles = true, ignoresCase = true } = {},
 ): (filePath: string) => boolean {
   const matchers = expandBraces(glob).map((pattern) => {
     // Matching time is exponential in the wildcard count.
@@ -31,7 +31,7 @@ export function createGlobMatcher(
     }
     return new Minimatch(pattern, {
       dot: matchesDotfiles,
-      nocase: true,
+      nocase: ignoresCase,
       matchBase: true,
       nobrace: true,
       nocomment: true,

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
-import { splitNames } from '../placeholders';
+import { splitNames, UNKNOWN } from '../placeholders';
 import { consumeWork, WorkLimitError, type Scope } from '../scope';
-import { checkPath, formatPath, isCredential, resolvePath } from './check-path';
+import { checkPath, formatPath, getPathStats, isCredential, isWritten, resolvePath } from './check-path';
 import { findIgnoredPaths } from './query-git';
 import { getFileStats, isInside } from './resolve-path';
 
@@ -17,19 +17,32 @@ const BUILD_OUTPUT_FILE =
   /\.(o|a|so|d|pyc|class|out|map|tgz|tsbuildinfo|egg-info|eslintcache|coverage)$|^dist[-_]/;
 
 /** Returns the text of a file that defines what a build runs, or null when there is none. */
-export async function readProjectFile(scope: Scope, filePath: string): Promise<string | null> {
+export function readProjectFile(scope: Scope, filePath: string): string | null {
   const resolvedPath = resolvePath(scope, filePath);
   if (resolvedPath === null) return null;
-  if (scope.writtenPaths.has(resolvedPath)) {
+  if (isWritten(scope, resolvedPath)) {
     scope.reportUnchecked(`Change ${formatPath(scope, filePath)} and then run it`);
   }
+  const writtenText = scope.writtenFiles.get(resolvedPath) ?? UNKNOWN;
+  if (writtenText !== UNKNOWN) return writtenText;
   const stats = getFileStats(resolvedPath);
   if (!stats?.isFile()) return null;
   if (stats.size > MAX_PROJECT_FILE_BYTES) {
     throw new WorkLimitError(`file has ${stats.size} bytes, more than ${MAX_PROJECT_FILE_BYTES}`);
   }
   consumeWork(scope, 'steps', Math.ceil(stats.size / 1000));
-  return readFile(resolvedPath, 'utf8');
+  return readFileSync(resolvedPath, 'utf8');
+}
+
+/** Returns the text of a file in the worktree that a program executes or applies, as far as it can be read. */
+export function readInputFile(scope: Scope, filePath: string): string {
+  const resolvedPath = resolvePath(scope, filePath);
+  const isReadable =
+    resolvedPath !== null &&
+    isInside(scope.worktree, resolvedPath) &&
+    !isCredential(scope, filePath) &&
+    (getFileStats(resolvedPath)?.size ?? 0) <= MAX_PROJECT_FILE_BYTES;
+  return isReadable ? (readProjectFile(scope, filePath) ?? '') : '';
 }
 
 function hasBuildOutputName(scope: Scope, resolvedPath: string): boolean {
@@ -60,4 +73,10 @@ export async function checkDeletion(scope: Scope, filePaths: readonly string[]):
       checkPath(scope, filePath, 'delete');
     }
   }
+}
+
+/** Reports the directories that a build tool empties before it writes there, unless they hold only build output. */
+export function checkClearedDirectories(scope: Scope, directories: readonly string[]): Promise<void> {
+  const existingDirectories = directories.filter((directory) => getPathStats(scope, directory));
+  return checkDeletion({ ...scope, isProjectScript: true }, existingDirectories);
 }

@@ -15,10 +15,11 @@ export function getFileStats(absolutePath: string): Stats | undefined {
 /**
  * Resolves `absolutePath` as the kernel does: each symbolic link is followed before a later `..` applies.
  * Unlike `realpath`, it accepts missing files and dangling links, which a write would create.
+ * `physicalDirectory` is known to contain no link, which saves resolving it again.
  */
-export function resolvePhysicalPath(absolutePath: string): string {
-  const pendingSegments = absolutePath.split('/').reverse();
-  let resolvedPath = '/';
+export function resolvePhysicalPath(absolutePath: string, physicalDirectory = '/'): string {
+  let resolvedPath = isInside(physicalDirectory, absolutePath) ? physicalDirectory : '/';
+  const pendingSegments = absolutePath.slice(resolvedPath.length).split('/').reverse();
   let symlinkCount = 0;
   for (let segment = pendingSegments.pop(); segment !== undefined; segment = pendingSegments.pop()) {
     const nextPath = path.join(resolvedPath, segment);
@@ -35,10 +36,6 @@ export function resolvePhysicalPath(absolutePath: string): string {
     pendingSegments.push(...target.split('/').reverse());
   }
   return resolvedPath;
-}
-
-export function resolveFrom(directory: string, filePath: string): string {
-  return resolvePhysicalPath(path.isAbsolute(filePath) ? filePath : `${directory}/${filePath}`);
 }
 
 export function isInside(directory: string, absolutePath: string): boolean {

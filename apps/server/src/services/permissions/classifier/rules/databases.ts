@@ -5,12 +5,12 @@ import {
   defineExternal,
   type Escalation,
 } from './define-rule';
-import type { Rule, RuleTable } from './rule';
+import { readStatements, type Rule, type RuleTable } from './rule';
 
 export const DESTRUCTIVE_SQL =
   /(?<![a-z_])(-[ce])?(drop|truncate|delete)(\s|\/\*)|\bupdate\s+\S+\s+(\w+\s+)?set\b/i;
 
-/** A client whose statements come from its arguments or its input. */
+/** A client whose statements come from its arguments, its input or a file. */
 function defineClient(destructiveStatement: RegExp): Rule {
   const escalation: Escalation = [
     destructiveStatement,
@@ -18,11 +18,11 @@ function defineClient(destructiveStatement: RegExp): Rule {
     'Delete or overwrite data in a database',
   ];
   return (invocation) => {
-    const { args, input } = invocation;
-    checkEscalations({ ...invocation, args: [...args, input?.kind === 'text' ? input.text : ''] }, [
-      escalation,
-    ]);
+    const { args } = invocation;
     checkUnknownCommand(invocation, 'Query a database');
+    const filePaths = args.flatMap((arg) => /[^\s=]+\.(?:sql|js)$/.exec(arg.slice(-200))?.[0] ?? []);
+    const statements = readStatements(invocation, filePaths);
+    checkEscalations({ ...invocation, args: [...args, statements] }, [escalation]);
   };
 }
 

@@ -2,6 +2,7 @@ import type { ActionCategory } from '@pennant/shared';
 
 import { checkPossiblePaths } from '../paths/check-arguments';
 import { checkPaths, enterDirectory, formatPath, type PathAccess } from '../paths/check-path';
+import { checkClearedDirectories } from '../paths/project-files';
 import { formatName, splitNames } from '../placeholders';
 import { parseArguments, type ArgumentSyntax } from './parse-arguments';
 import type { Invocation, Rule, RuleTable } from './rule';
@@ -16,6 +17,8 @@ export interface CommandSpec extends ArgumentSyntax {
   inputOptions?: string;
   /** Options whose value is a file that is written. */
   outputOptions?: string;
+  /** Options whose value is a directory that the program empties. */
+  clearedOptions?: string;
   /** Options that run another program or have effects that are not checked. */
   unsafeOptions?: string;
   escalations?: Escalation[];
@@ -45,9 +48,9 @@ export function checkUnknownCommand({ program, args, scope }: Invocation, descri
 
 /** In `description`, `{path}` is replaced by the first operand. */
 export function defineCommand(category: ActionCategory, description: string, spec: CommandSpec = {}): Rule {
-  const { inputOptions = '', outputOptions = '', unsafeOptions = '' } = spec;
-  const valueOptions = `${spec.valueOptions ?? ''} ${inputOptions} ${outputOptions}`;
-  return (invocation) => {
+  const { inputOptions = '', outputOptions = '', clearedOptions = '', unsafeOptions = '' } = spec;
+  const valueOptions = `${spec.valueOptions ?? ''} ${inputOptions} ${outputOptions} ${clearedOptions}`;
+  return async (invocation) => {
     const { args, scope, input } = invocation;
     const parsed = parseArguments(invocation, { ...spec, valueOptions });
     checkEscalations(invocation, spec.escalations);
@@ -65,6 +68,7 @@ export function defineCommand(category: ActionCategory, description: string, spe
     if (hasSingleDashOption || parsed.has(unsafeOptions)) reportUnsafeOption(invocation);
     checkPaths(scope, parsed.getValues(inputOptions), 'read');
     checkPaths(scope, parsed.getValues(outputOptions), 'write');
+    await checkClearedDirectories(scope, parsed.getExactValues(clearedOptions));
 
     if (spec.operands === undefined) {
       checkPossiblePaths(scope, args);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { checkPath, checkPaths, formatPath, getPathStats, resolvePath } from '../paths/check-path';
 import { checkDeletion } from '../paths/project-files';
 import { isRestorable } from '../paths/query-git';
+import { isInside } from '../paths/resolve-path';
 import { checkRecursiveRead, listSensitiveFiles } from '../paths/sensitive-files';
 import { ORDINARY_FILES } from '../placeholders';
 import type { Scope } from '../scope';
@@ -27,16 +28,22 @@ async function checkReplacement(scope: Scope, source: string, destination: strin
   const resolvedPath = resolvePath(scope, destination);
   const stats = getPathStats(scope, destination);
   if (scope.isProjectScript || resolvedPath === null || !stats) return;
-  if (scope.writtenPaths.has(resolvePath(scope, source) ?? '')) return;
+  if (scope.writtenFiles.has(resolvePath(scope, source) ?? '')) return;
   if (source === '/dev/null' || !(await isRestorable(scope, resolvedPath))) {
     scope.report('irreversible', `Overwrite ${formatPath(scope, destination)}`);
   }
 }
 
+/** A relative link points to another file once it is in another directory. */
+function holdsCreatedLink(scope: Scope, source: string): boolean {
+  const resolvedPath = resolvePath(scope, source);
+  return resolvedPath !== null && [...scope.createdLinks].some((link) => isInside(resolvedPath, link));
+}
+
 async function checkCopyOrMove(invocation: Invocation): Promise<void> {
   const { program, scope } = invocation;
   const isMove = program === 'mv';
-  const parsed = parseArguments(invocation, { valueOptions: '-t --target-directory -S --suffix' });
+  const parsed = parseArguments(invocation, { valueOptions: '-t --target-directory -S --suffix -m -o -g' });
   const sources = [...parsed.operands];
   const [targetDirectory] = parsed.getValues('-t --target-directory');
   const target = targetDirectory ?? sources.pop() ?? '.';
@@ -55,6 +62,7 @@ async function checkCopyOrMove(invocation: Invocation): Promise<void> {
     if (source.endsWith(ORDINARY_FILES) && isMove) {
       scope.report('other', 'Move files that are only known at run time');
     }
+    if (holdsCreatedLink(scope, source)) scope.report('other', 'Create a link and then move it');
     if (isMove) checkPath(scope, source, 'write');
     await checkRecursiveRead(scope, source, { followsSymlinks: true });
     checkPath(scope, destination, 'write');
@@ -81,15 +89,9 @@ async function checkLink(invocation: Invocation): Promise<void> {
   ) {
     scope.report('other', 'Link to a directory or a missing file');
   }
-  checkPaths(
-    scope,
-    [
-      targetPath,
-      linkDirectory === linkPath ? `${linkPath}/${path.basename(target)}` : linkPath,
-      ...otherOperands,
-    ],
-    'write',
-  );
+  const createdPath = linkDirectory === linkPath ? `${linkPath}/${path.basename(target)}` : linkPath;
+  checkPaths(scope, [targetPath, createdPath, ...otherOperands], 'write');
+  scope.createdLinks.add(resolvePath(scope, createdPath) ?? createdPath);
 }
 
 function checkChmod(invocation: Invocation): void {
@@ -99,8 +101,9 @@ function checkChmod(invocation: Invocation): void {
     `Change the permissions of ${formatPath(invocation.scope, operands.at(-1) ?? '.')}`,
   );
   if (has('-R --recursive --reference')) invocation.scope.report('other', 'Change permissions recursively');
-  // The mode is checked as a path too: with a mode such as `-x`, the first operand is a file.
-  checkPaths(invocation.scope, operands, 'write');
+  // With a mode such as `-x`, the first operand is a file.
+  const hasModeOperand = /^(\d+|[ugoa]*[+=-][\w,+=-]*)$/.test(operands[0] ?? '');
+  checkPaths(invocation.scope, operands.slice(hasModeOperand ? 1 : 0), 'touch');
 }
 
 function checkDd(invocation: Invocation): void {
@@ -140,16 +143,21 @@ export const FILE_RULES: RuleTable = {
   tree: defineCommand('read', 'List files', {
     operands: 'list',
     valueOptions: '-I -P -L',
-    unsafeOptions: '-o -R --fromfile',
+    inputOptions: '--hintro --houtro --infofile',
+    unsafeOptions: '-o -R --fromfile --fromtabfile',
   }),
   'cloc tokei': defineCommand('read', 'Count lines of code', {
     operands: 'list',
     escalations: [[/ -(?!-exclude)/, 'other', 'Count lines of code']],
   }),
-  'mkdir touch': defineCommand('edit', 'Create {path}', { operands: 'write' }),
+  'mkdir touch': defineCommand('edit', 'Create {path}', { operands: 'touch' }),
   tee: (invocation) => checkPaths(invocation.scope, parseArguments(invocation).operands, 'write'),
   chmod: checkChmod,
   'cp mv': checkCopyOrMove,
+  install(invocation) {
+    checkUnknownCommand(invocation);
+    return checkCopyOrMove(invocation);
+  },
   ln: checkLink,
   'rm grm rmdir unlink shred srm trash trash-put rimraf del del-cli premove': checkRemove,
   truncate: defineCommand('irreversible', 'Truncate {path}', { operands: 'read', valueOptions: '-s --size' }),

@@ -8,6 +8,7 @@ import { INFRASTRUCTURE_RULES } from './infrastructure';
 import { MAKE_RULES } from './make';
 import { NODE_TOOL_RULES } from './node/node-tools';
 import { PACKAGE_MANAGER_RULES } from './node/package-managers';
+import { PATCH_RULES } from './patches';
 import { PYTHON_RULES } from './python';
 import type { Invocation, Rule } from './rule';
 import { SEARCH_RULES } from './search';
@@ -28,6 +29,7 @@ const PROGRAM_RULES = indexRules(
   MAKE_RULES,
   NODE_TOOL_RULES,
   PACKAGE_MANAGER_RULES,
+  PATCH_RULES,
   PYTHON_RULES,
   SEARCH_RULES,
   SECRET_RULES,
@@ -40,7 +42,7 @@ const PROGRAM_RULES = indexRules(
 );
 
 /** Programs without a rule whose version may be queried. */
-const COMPILERS = splitNames('gcc g++ cc clang rustc rustup java javac kotlinc scala elixir ghc protoc just');
+const COMPILERS = splitNames('java kotlinc scala elixir ghc protoc just');
 
 /** The programs for which each argument, given alone, only prints a version. `--version` does so for all. */
 const PROGRAMS_BY_VERSION_ARGUMENT = new Map([

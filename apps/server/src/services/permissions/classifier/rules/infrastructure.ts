@@ -38,18 +38,19 @@ export const INFRASTRUCTURE_RULES: RuleTable = {
   'docker podman nerdctl docker-compose podman-compose': defineContainerClient(
     'Use containers',
     [
-      / (rm|rmi|prune|remove) | down (.* )?(-v|--volumes|--rmi)[ =]/,
+      / (rm|rmi|prune|remove) |^(?=.* down ).* (-v|--volumes|--rmi)[ =]/s,
       'irreversible',
       'Delete containers, images or volumes',
     ],
     [/ (--)?push /, 'irreversible', 'Publish an image'],
     [/ (login|secret) /, 'credential', 'Use a registry login or secret'],
+    [/^( compose)?( -f \S+)* config $/, 'credential', 'Print the Compose settings with their secrets'],
   ),
   'kubectl oc k': defineContainerClient(
     'Use the Kubernetes cluster',
-    [/ (delete|drain|--prune) | replace .*--force/, 'irreversible', 'Delete Kubernetes resources'],
+    [/ (delete|drain|--prune) |^(?=.* replace ).* --force/s, 'irreversible', 'Delete Kubernetes resources'],
     [
-      / (get|describe|edit|create) (.*[ ,])?secrets?[ /,]| config (view|set-credentials) | create token /,
+      /^(?=.* (get|describe|edit|create) ).*[ ,]secrets?[ /,]| config (view|set-credentials) | create token /s,
       'credential',
       'Use Kubernetes secrets',
     ],
@@ -66,7 +67,7 @@ export const INFRASTRUCTURE_RULES: RuleTable = {
       'irreversible',
       'Change or destroy infrastructure',
     ],
-    [/ (login|state pull) | output .*-(raw|json)/, 'credential', 'Use Terraform secrets'],
+    [/ (login|state pull) |^(?=.* output ).* --?(raw|json)/s, 'credential', 'Use Terraform secrets'],
   ),
   'pulumi cdk cdktf sam serverless sls sst': defineExternal(
     'Manage infrastructure',

@@ -1,4 +1,5 @@
 import { checkPaths, formatPath, isCredential } from '../paths/check-path';
+import { isSecretVariable } from '../shell/variables';
 import { checkEscalations, checkUnknownCommand, type Escalation } from './define-rule';
 import type { Invocation } from './rule';
 import { checkPennantCommand } from './secrets';
@@ -9,15 +10,29 @@ const ENVIRONMENT_ACCESS: Escalation[] = [
     'credential',
     'Print the environment',
   ],
+];
+const ENVIRONMENT_VARIABLE = /(?:env|environ|getenv|ENV)(?:\.get)?[.[({]['"]?(\w+)/g;
+
+const DESTRUCTIVE_CODE: Escalation[] = [
   [
-    /(env|environ|getenv|ENV)(\.get)?[.[({]['"]?\w{0,40}(TOKEN|SECRET|PASSWORD|_KEY)/,
-    'credential',
-    'Use a secret from the environment',
+    /\b(rmtree|os\.(remove|rmdir)|(rm|rmdir|unlink)Sync|(fs|promises|FileUtils)\.rm\w*|File\.delete|Deno\.remove)\s*\(|\bunlink\s*[("'$]/,
+    'irreversible',
+    'Run a script that deletes files',
+  ],
+  [
+    / artisan (migrate:(fresh|refresh|reset|rollback)|db:wipe) /,
+    'irreversible',
+    'Delete data in the database',
   ],
 ];
 
-/** Running a script always requires approval. The script can still visibly name a credential. */
-export function checkInterpreter(invocation: Invocation): void {
+/** A call that starts a command, followed by the string literals that make up the command. */
+const PROCESS_CALL =
+  /\b(?:system|popen|(?:exec|spawn)\w*|subprocess\.\w+)\s*\(((?:[\s,[]*(?:"[^"\n]*"|'[^'\n]*'))+)/g;
+const STRING_LITERAL = /"([^"]*)"|'([^']*)'/g;
+
+/** Running a script always requires approval. An inline one can still be visibly on the safety floor. */
+export async function checkInterpreter(invocation: Invocation): Promise<void> {
   const { program, args, scope, input } = invocation;
   const isInline = args.some((arg) => /^(-\w{0,3}[ce]|-p|-r|--eval|--print|-)$/.test(arg));
   const scriptPath = args.find((arg) => !arg.startsWith('-'));
@@ -29,7 +44,10 @@ export function checkInterpreter(invocation: Invocation): void {
   if (/(server\/(src|dist)\/cli|pennant)/.test(scriptPath ?? '')) checkPennantCommand(invocation);
 
   const code = [...args, input?.kind === 'text' ? input.text : ''];
-  checkEscalations({ ...invocation, args: code }, ENVIRONMENT_ACCESS);
+  checkEscalations({ ...invocation, args: code }, [...ENVIRONMENT_ACCESS, ...DESTRUCTIVE_CODE]);
+  if ([...code.join('\n').matchAll(ENVIRONMENT_VARIABLE)].some(([, name = '']) => isSecretVariable(name))) {
+    scope.report('credential', 'Use a secret from the environment');
+  }
   const openedPaths = [...code.join('\n').matchAll(/(?:open|read\w*|Path|expanduser)\(['"]([^'"\s]+)['"]/g)];
   const filePaths = openedPaths.map(([, filePath = '']) => filePath.replace(/^~/, scope.homeDirectory));
   checkPaths(
@@ -37,4 +55,8 @@ export function checkInterpreter(invocation: Invocation): void {
     filePaths.filter((filePath) => isCredential(scope, filePath)),
     'read',
   );
+  for (const [, literals = ''] of code.join('\n').matchAll(PROCESS_CALL)) {
+    const words = [...literals.matchAll(STRING_LITERAL)].map((match) => match[1] ?? match[2]);
+    await invocation.checkScript(words.join(' '));
+  }
 }

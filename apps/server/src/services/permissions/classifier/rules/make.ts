@@ -5,7 +5,7 @@ import { reportUnsafeOption } from './define-rule';
 import { expandMakeText, readMakefiles, type Makefile, type MakeRule } from './makefile';
 import { parseArguments } from './parse-arguments';
 import type { Invocation, RuleTable } from './rule';
-import { isBuildTaskName } from './task-names';
+import { isBuildTaskName, isOutwardTaskName } from './task-names';
 
 const VALUE_OPTIONS = '-C --directory -f --file --makefile';
 const FLAGS = '-j --jobs -k --keep-going -s --silent -B --always-make -n --dry-run -w --no-print-directory';
@@ -84,7 +84,7 @@ async function checkMake(invocation: Invocation): Promise<void> {
   }
   checkPaths(scope, filePaths, 'read');
 
-  const makefile = await readMakefiles(
+  const makefile = readMakefiles(
     scope,
     filePaths.length > 0 ? filePaths : ['GNUmakefile', 'makefile', 'Makefile'],
   );
@@ -92,11 +92,9 @@ async function checkMake(invocation: Invocation): Promise<void> {
     const [name = '', ...valueParts] = assignment.split('=');
     makefile.variables.set(name, [valueParts.join('=')]);
   }
-  await checkRecipes(
-    { ...invocation, scope },
-    makefile,
-    targets.length > 0 ? targets : getDefaultGoals(makefile),
-  );
+  const goals = targets.length > 0 ? targets : getDefaultGoals(makefile);
+  if (goals.some(isOutwardTaskName)) scope.report('other', `Run ${formatName(`make ${goals[0]}`, 'make')}`);
+  await checkRecipes({ ...invocation, scope }, makefile, goals);
 }
 
 export const MAKE_RULES: RuleTable = { 'make gmake': checkMake };

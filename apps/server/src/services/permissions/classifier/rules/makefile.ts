@@ -12,6 +12,7 @@ export interface MakeRule {
 }
 
 export interface Makefile {
+  filePaths: Set<string>;
   rules: MakeRule[];
   /** Every value that a variable is given. Conditionals are not evaluated, so any of them can apply. */
   variables: Map<string, string[]>;
@@ -50,8 +51,11 @@ function addVariable({ variables }: Makefile, name: string, value: string, isApp
   );
 }
 
-async function parseMakefile(scope: Scope, filePath: string, makefile: Makefile): Promise<void> {
-  const source = ((await readProjectFile(scope, filePath)) ?? '').replace(/\\\r?\n\s*/g, ' ');
+function parseMakefile(scope: Scope, filePath: string, makefile: Makefile): void {
+  // Files can include each other.
+  if (makefile.filePaths.has(filePath)) return;
+  makefile.filePaths.add(filePath);
+  const source = (readProjectFile(scope, filePath) ?? '').replace(/\\\r?\n\s*/g, ' ');
   const expandNames = (text: string) =>
     splitNames(expandMakeText(scope, text, (name) => makefile.variables.get(name)?.join(' ')));
   for (const [, command = ''] of source.matchAll(/\$[({]shell ((?:[^()\n]|\([^()\n]*\))*)/g)) {
@@ -81,7 +85,7 @@ async function parseMakefile(scope: Scope, filePath: string, makefile: Makefile)
       addVariable(makefile, name, operator === '!' ? UNKNOWN : value, operator === '+');
     } else if (inclusion) {
       for (const includedPath of expandNames(inclusion[1] ?? '')) {
-        await parseMakefile(scope, includedPath, makefile);
+        parseMakefile(scope, includedPath, makefile);
       }
     } else if (rule) {
       currentRule = {
@@ -94,9 +98,9 @@ async function parseMakefile(scope: Scope, filePath: string, makefile: Makefile)
   }
 }
 
-export async function readMakefiles(scope: Scope, filePaths: string[]): Promise<Makefile> {
+export function readMakefiles(scope: Scope, filePaths: string[]): Makefile {
   const variables = new Map(Object.entries(DEFAULT_VARIABLES).map(([name, value]) => [name, [value]]));
-  const makefile: Makefile = { rules: [], variables, shellCommands: [] };
-  for (const filePath of filePaths) await parseMakefile(scope, filePath, makefile);
+  const makefile: Makefile = { filePaths: new Set(), rules: [], variables, shellCommands: [] };
+  for (const filePath of filePaths) parseMakefile(scope, filePath, makefile);
   return makefile;
 }

@@ -27,12 +27,13 @@ export interface ParsedArguments {
   hasExact(names: string): boolean;
   hasOnly(names: string): boolean;
   getValues(names: string): string[];
+  getExactValues(names: string): string[];
+  /** True when an operand may instead be the value of an abbreviated option. */
+  hasAmbiguousOperand: boolean;
 }
 
 function matchesName(givenName: string, names: string[]): boolean {
-  return names.some(
-    (name) => name === givenName || (givenName.startsWith('--') && name.startsWith(givenName)),
-  );
+  return names.some((name) => name === givenName || (/^--./.test(givenName) && name.startsWith(givenName)));
 }
 
 /** Splits `-uf` into `-u` and `-f`. A value option takes the rest of the cluster as its value. */
@@ -65,6 +66,7 @@ export function parseArguments(
   const options: Option[] = [];
   const operands: string[] = [];
   let separatorIndex: number | null = null;
+  let hasAmbiguousOperand = false;
 
   const remainingArgs = args.toReversed();
   for (let argument = remainingArgs.pop(); argument !== undefined; argument = remainingArgs.pop()) {
@@ -80,9 +82,13 @@ export function parseArguments(
       options.push(...(isLong ? [splitLongOption(argument)] : splitCluster(argument, clusterValueNames)));
       const option = options.at(-1);
       if (option === undefined || option.value !== undefined) continue;
-      if (valueNames.includes(option.name)) option.value = remainingArgs.pop();
-      // An abbreviation may be another option in full, so the next argument is read both ways.
-      else if (matchesName(option.name, valueNames)) option.value = remainingArgs.at(-1);
+      if (valueNames.includes(option.name)) {
+        option.value = remainingArgs.pop();
+      } else if (matchesName(option.name, valueNames)) {
+        // An abbreviation may be another option in full, so the next argument is read both ways.
+        option.value = remainingArgs.at(-1);
+        hasAmbiguousOperand = true;
+      }
     }
   }
   if (options.some(({ name }) => isUnknown(name))) {
@@ -97,9 +103,12 @@ export function parseArguments(
     options,
     operands,
     separatorIndex,
+    hasAmbiguousOperand,
     has: (names) => findOptions(names).length > 0,
     hasExact: (names) => splitNames(names).some((name) => options.some((option) => option.name === name)),
     hasOnly: (names) => options.every(({ name }) => splitNames(names).includes(name)),
     getValues: (names) => findOptions(names).flatMap(({ value }) => value ?? []),
+    getExactValues: (names) =>
+      options.flatMap(({ name, value }) => (splitNames(names).includes(name) ? (value ?? []) : [])),
   };
 }

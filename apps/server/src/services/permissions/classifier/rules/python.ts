@@ -1,4 +1,3 @@
-import { checkPaths } from '../paths/check-path';
 import {
   checkUnknownCommand,
   defineCommand,
@@ -18,6 +17,7 @@ import { checkInterpreter } from './interpreters';
 import { parseArguments } from './parse-arguments';
 import type { Invocation, Rule, RuleTable } from './rule';
 import { isBuildTaskName } from './task-names';
+import { checkConversion } from './text';
 import { defineWrapper } from './wrappers';
 
 const INSTALL_FROM_LOCKFILE = defineCommand('build', 'Install dependencies from the lockfile', {
@@ -58,7 +58,9 @@ function checkEnvironmentRunner(invocation: Invocation): ReturnType<Rule> {
 
 async function checkPython(invocation: Invocation): Promise<void> {
   const { args, scope } = invocation;
-  const startIndex = args.findIndex((arg) => !/^-([uBIOqsE]+|W\w+)$/.test(arg));
+  const startIndex = args.findIndex(
+    (arg, index) => !/^-([uBIOqsE]+|W[\w:]*|X)$/.test(arg) && !/^-[WX]$/.test(args[index - 1] ?? ''),
+  );
   const [firstArgument, ...otherArgs] = args.slice(startIndex);
   if (firstArgument === 'manage.py' || firstArgument === './manage.py') {
     return invocation.checkProgram(['django-admin', ...otherArgs]);
@@ -69,8 +71,9 @@ async function checkPython(invocation: Invocation): Promise<void> {
   const [moduleName = '', ...moduleArgs] = otherArgs;
   const moduleRule = MODULE_RULES.get(moduleName);
   // A file in the working directory can shadow any module, so none is merely a read.
-  if (moduleRule) await moduleRule({ ...invocation, program: moduleName, args: moduleArgs });
-  else checkInterpreter(invocation);
+  await (moduleRule
+    ? moduleRule({ ...invocation, program: moduleName, args: moduleArgs })
+    : checkInterpreter(invocation));
   if (moduleName !== 'pip' && moduleName !== 'json.tool') scope.report('build', 'Run a Python module');
 }
 
@@ -81,16 +84,13 @@ function checkCoverageRun(invocation: Invocation): Promise<void> {
   });
 }
 
-function checkJsonTool(invocation: Invocation): void {
-  const { operands } = parseArguments(invocation, { valueOptions: '--indent' });
-  checkPaths(invocation.scope, operands.slice(0, 1), 'read');
-  checkPaths(invocation.scope, operands.slice(1), 'write');
-}
-
 /** Programs that `python -m` runs too. */
 const PYTHON_TOOLS: RuleTable = {
-  // pytest empties its base temporary directory.
-  'pytest py.test': defineCommand('build', 'Run the tests', { unsafeOptions: '--basetemp --pastebin' }),
+  'pytest py.test': defineCommand('build', 'Run the tests', {
+    clearedOptions: '--basetemp',
+    unsafeOptions: '--pastebin',
+    escalations: [[/addopts=\S/, 'other', 'Run the tests with changed settings']],
+  }),
   'mypy pyright basedpyright ty flake8 pylint pyflakes pycodestyle bandit': RUN_LINTER,
   'black isort autopep8 yapf': RUN_FORMATTER,
   ruff: defineSubcommands({ 'check .': RUN_LINTER, format: RUN_FORMATTER }),
@@ -120,7 +120,7 @@ const MODULE_RULES = indexRules(PYTHON_TOOLS, {
   venv: defineCommand('build', 'Create a virtual environment', {
     escalations: [[/ --cl/, 'irreversible', 'Empty a directory']],
   }),
-  'json.tool': checkJsonTool,
+  'json.tool': checkConversion,
 });
 
 const RUN_IN_ENVIRONMENT = defineWrapper({
@@ -136,6 +136,8 @@ const checkProjectManager = defineSubcommands(
       invocation.scope.report('build', 'Run a command in the Python environment');
     },
     sync: INSTALL_FROM_LOCKFILE,
+    lock: (invocation) =>
+      (invocation.args.join(' ') === '--check' ? RUN_LINTER : checkUnknownCommand)(invocation),
     install: (invocation) => {
       const { operands } = parseArguments(invocation, {
         valueOptions: '--with --without --only -E --extras -G',

@@ -1,8 +1,12 @@
+import { resolvePath } from '../paths/check-path';
+import { readInputFile } from '../paths/project-files';
 import { isUnknown, UNKNOWN } from '../placeholders';
 import type { Scope } from '../scope';
 
 /** What a command is predicted to print, for `$(...)`, `xargs` and programs that run their input. */
-export type Output = { kind: 'text'; text: string } | { kind: 'paths'; listPaths(): Promise<string[]> };
+export type Output =
+  /** `filePaths` are the absolute paths of the files that unknown text comes from. */
+  { kind: 'text'; text: string; filePaths?: string[] } | { kind: 'paths'; listPaths(): Promise<string[]> };
 
 /** One program call, after the shell has expanded its words. */
 export interface Invocation {
@@ -35,6 +39,23 @@ export function markUncertain(output: Output | undefined): Output | undefined {
 
 export async function readOutput(output: Output = UNKNOWN_OUTPUT): Promise<string> {
   return output.kind === 'text' ? output.text : (await output.listPaths()).join('\n');
+}
+
+export function predictFileContent(scope: Scope, filePaths: string[]): Output {
+  return {
+    kind: 'text',
+    text: UNKNOWN,
+    filePaths: filePaths.flatMap((filePath) => resolvePath(scope, filePath) ?? []),
+  };
+}
+
+/** Returns the statements that a program executes from its input and from `filePaths`. */
+export function readStatements({ scope, input }: Invocation, filePaths: string[] = []): string {
+  const textInput = input?.kind === 'text' ? input : undefined;
+  const fileTexts = [...(textInput?.filePaths ?? []), ...filePaths].map((filePath) =>
+    readInputFile(scope, filePath),
+  );
+  return [textInput?.text ?? '', ...fileTexts].join('\n');
 }
 
 /** Joins `words` into shell source that expands to exactly those words. */

@@ -1,9 +1,10 @@
 import { checkPaths } from '../paths/check-path';
+import { readInputFile } from '../paths/project-files';
 import { checkRecursiveRead, listRepresentativePaths, type FileFilter } from '../paths/sensitive-files';
 import { isUnknown, ORDINARY_FILES } from '../placeholders';
-import { reportUnsafeOption } from './define-rule';
+import { checkUnknownCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments, type ParsedArguments } from './parse-arguments';
-import type { Invocation, Rule, RuleTable } from './rule';
+import type { Invocation, RuleTable } from './rule';
 
 const COMMON_VALUE_OPTIONS =
   '-e --regexp -f --file -A -B -C -m --max-count --context --after-context --before-context';
@@ -35,15 +36,9 @@ export async function checkSearch(
 ): Promise<void> {
   const { scope, input } = invocation;
   const files = parsed.operands.slice(parsed.has('-e --regexp -f') || parsed.hasExact('--file') ? 0 : 1);
-  const patternFiles = parsed.options.filter(({ name }) => name === '-f' || name === '--file');
-  checkPaths(
-    scope,
-    patternFiles.flatMap(({ value }) => value ?? []),
-    'read',
-  );
-  if ([...(filter.includeGlobs ?? []), ...(filter.excludeGlobs ?? [])].some(isUnknown)) {
+  checkPaths(scope, parsed.getExactValues('-f --file'), 'read');
+  if (filter.includeGlobs?.some(isUnknown) || filter.excludeGlobs?.some(isUnknown))
     reportUnsafeOption(invocation);
-  }
 
   if (files.length === 0 && !isRecursive) {
     if (input?.kind === 'paths' && parsed.hasOnly('-v -E -F -i -e -w -x -z')) {
@@ -54,7 +49,7 @@ export async function checkSearch(
     return;
   }
   scope.report('read', 'Search files');
-  const roots = files.length > 0 ? files : ['.'];
+  const roots = files.length > 0 && !parsed.hasAmbiguousOperand ? files : [...files, '.'];
   if (parsed.hasExact(NAME_ONLY_OPTIONS)) {
     invocation.setOutput({ kind: 'paths', listPaths: () => listRepresentativePaths(scope, roots, filter) });
   }
@@ -69,16 +64,14 @@ export async function checkSearch(
 
 function checkGrep(invocation: Invocation): Promise<void> {
   const parsed = parseArguments(invocation, {
-    valueOptions: `${COMMON_VALUE_OPTIONS} -d -D --directories --include --exclude --exclude-dir --exclude-from --label
+    valueOptions: `${COMMON_VALUE_OPTIONS} -d -D -X --directories --include --exclude --exclude-dir --exclude-from --label
       --binary-files --devices --group-separator`,
   });
-  const getExactValues = (name: string) =>
-    parsed.options.flatMap((option) => (option.name === name ? (option.value ?? []) : []));
   // The last matching glob wins, and a file that matches none is skipped only if the first is `--include`.
   const globOptionNames = parsed.options
     .map(({ name }) => name)
-    .filter((name) => /^--(in|ex)clude$/.test(name));
-  const includeGlobs = getExactValues('--include');
+    .filter((name) => /^--(inc|exclude$)/.test(name));
+  const includeGlobs = parsed.getValues('--include');
   return checkSearch(invocation, {
     parsed,
     isRecursive:
@@ -87,14 +80,19 @@ function checkGrep(invocation: Invocation): Promise<void> {
     filter: {
       followsSymlinks: parsed.has('-R -S --dereference-recursive'),
       includeGlobs: globOptionNames[0] === '--include' ? includeGlobs : [],
-      excludeGlobs:
-        includeGlobs.length > 0 && globOptionNames.at(-1) === '--include' ? [] : getExactValues('--exclude'),
-      excludedDirectoryGlobs: getExactValues('--exclude-dir'),
+      excludedFileGlobs: globOptionNames.at(-1) === '--exclude' ? parsed.getExactValues('--exclude') : [],
+      excludedDirectoryGlobs: parsed.getExactValues('--exclude-dir'),
     },
   });
 }
 
-function checkRipgrep(invocation: Invocation): ReturnType<Rule> {
+/** A line such as `!.env` in one of ripgrep's own ignore files brings back a hidden or ignored file. */
+function hasIgnoreException({ scope }: Invocation, ignoreFiles: string[]): boolean {
+  const filePaths = ['.ignore', '.rgignore', `${scope.worktree}/.ignore`, ...ignoreFiles];
+  return filePaths.some((filePath) => /^!/m.test(readInputFile(scope, filePath)));
+}
+
+async function checkRipgrep(invocation: Invocation): Promise<void> {
   const { scope, input } = invocation;
   const parsed = parseArguments(invocation, {
     valueOptions: `${COMMON_VALUE_OPTIONS} -g --glob --iglob -t --type -T --type-not --type-clear -r --replace -j --threads
@@ -105,29 +103,32 @@ function checkRipgrep(invocation: Invocation): ReturnType<Rule> {
   if (parsed.hasExact('--pre --hostname-bin --type-add')) reportUnsafeOption(invocation);
 
   const globs = parsed.getValues('-g --glob --iglob');
-  const types = parsed.options.flatMap(({ name, value }) =>
-    name === '-t' || name === '--type' ? (value ?? []) : [],
-  );
+  const types = parsed.getExactValues('-t --type');
+  const hasException = hasIgnoreException(invocation, parsed.getExactValues('--ignore-file'));
   const includeGlobs = globs.filter((glob) => !glob.startsWith('!'));
   const unrestrictedCount = parsed.options.filter(
     ({ name }) => name === '-u' || name === '--unrestricted',
   ).length;
   const filter: FileFilter = {
     // A file type, like a glob, selects hidden files too.
-    skipsHidden: !parsed.has('-. --hidden') && unrestrictedCount < 2 && types.length === 0,
+    skipsHidden: !hasException && !parsed.has('-. --hidden') && unrestrictedCount < 2 && types.length === 0,
     skipsIgnored:
-      unrestrictedCount === 0 && !parsed.options.some(({ name }) => /^--(no-ignore|ignore-file)/.test(name)),
+      !hasException &&
+      unrestrictedCount === 0 &&
+      !parsed.options.some(({ name }) => /^--(no-ignore|ignore-file)/.test(name)),
     followsSymlinks: parsed.has('-L --follow'),
+    // One source glob represents every source type.
     includeGlobs:
       includeGlobs.length === 0 && types.length > 0 && types.every((type) => SOURCE_TYPE.test(type))
-        ? types.map((type) => `*.${type}`)
+        ? ['*.ts']
         : includeGlobs,
     // A later glob overrides an earlier one.
     excludeGlobs: globs
       .slice(globs.findLastIndex((glob) => !glob.startsWith('!')) + 1)
       .map((glob) => glob.slice(1)),
   };
-  if (parsed.hasExact('--files')) return checkFileListing(invocation, parsed.operands, filter);
+  if (parsed.hasExact('--files') && !parsed.has('--json'))
+    return checkFileListing(invocation, parsed.operands, filter);
 
   const hasFileOperand = parsed.operands.length > (parsed.has('-e --regexp -f') ? 0 : 1);
   checkPaths(scope, parsed.getValues('--ignore-file'), 'read');
@@ -147,7 +148,16 @@ export function checkFileListing(invocation: Invocation, operands: string[], fil
   });
 }
 
+/** Search tools whose options are not listed require approval, and are assumed to skip as little as they can. */
+async function checkOtherSearch(invocation: Invocation): Promise<void> {
+  const parsed = parseArguments(invocation);
+  const skipsHidden = invocation.program === 'ag' && !parsed.has('-u --unrestricted --hidden');
+  checkUnknownCommand(invocation, 'Search files');
+  await checkSearch(invocation, { parsed, isRecursive: true, filter: { skipsHidden } });
+}
+
 export const SEARCH_RULES: RuleTable = {
   'grep egrep fgrep rgrep ggrep': checkGrep,
   rg: checkRipgrep,
+  'ack ag ugrep': checkOtherSearch,
 };

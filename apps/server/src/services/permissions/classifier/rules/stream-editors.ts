@@ -22,6 +22,8 @@ const HARMLESS_COMMANDS = [
   /[aic](?:\\[^]|[^\\\n])*/y,
   /[:btT][ \t]*\w*(?=[;\n]|$)|[qQl][ \t]*\d*|[{}=dDgGhHnNpPxz]|#.*|$/y,
 ];
+const SED_OPTIONS = `-n -E -r -s -u -z -e -i -I --quiet --silent --regexp-extended --separate --unbuffered --null-data
+  --expression --in-place --posix`;
 const FILE_COMMAND = /[rRwW][ \t]*(.+)/y;
 
 function matchAt(pattern: RegExp, script: string, index: number): RegExpExecArray | null {
@@ -55,7 +57,7 @@ async function checkSed(invocation: Invocation): Promise<void> {
   );
   const parsed = parseArguments(
     { args, scope },
-    { valueOptions: '-e --expression -f --file', attachedValueOptions: '-i -I' },
+    { valueOptions: '-e --expression -f --file -l --line-length', attachedValueOptions: '-i -I' },
   );
   const scripts = parsed.getValues('-e --expression');
   const files = [...parsed.operands];
@@ -65,7 +67,7 @@ async function checkSed(invocation: Invocation): Promise<void> {
   if (!isInPlace && input === undefined) scope.report('read', `Read ${formatPath(scope, files[0] ?? '.')}`);
   // A suffix with a slash puts the backup in another directory.
   if (
-    parsed.has('-f --file -l') ||
+    !parsed.hasOnly(SED_OPTIONS) ||
     parsed.getValues('-i -I --in-place').some((suffix) => !/^[\w.~-]*$/.test(suffix))
   ) {
     scope.report('other', 'Run a sed script that could not be checked');
@@ -78,13 +80,19 @@ async function checkSed(invocation: Invocation): Promise<void> {
 /** A string, or a regular expression where an operand is expected. */
 const AWK_LITERAL = /"(?:\\.|[^\\"\n])*"|(?<=^|[{}(,;~!&|\n] ?)\/(?:\\.|[^\\/\n"])+\//g;
 const AWK_SIDE_EFFECT =
-  /\b(system|getline|ARGV|ARGC|SYMTAB)\b|[@#\0]|\\\n|(?<!\|)\|(?!\|)|\bprintf?\b(?:[^;}\n]|,\s*\n)*>/;
+  /\b(system|getline|ARGV|ARGC|SYMTAB)\b|[@#\0]|\\\n|(?<!\|)\|(?!\|)|\bprintf?\b(?:[^;}\n]|[,&|?:]\s*\n)*>/;
+
+/** The patterns above take quadratic time. */
+const MAX_AWK_PROGRAM_LENGTH = 4000;
 
 async function checkAwk(invocation: Invocation): Promise<void> {
   const { scope, input } = invocation;
   const parsed = parseArguments(invocation, { valueOptions: '-F -v', stopsAtOperand: true });
   const [program = '', ...files] = parsed.operands;
   if (input === undefined) scope.report('read', `Read ${formatPath(scope, files[0] ?? '.')}`);
+
+  checkPaths(scope, files, 'read');
+  if (program.length > MAX_AWK_PROGRAM_LENGTH) return scope.reportUnchecked('Run a long awk script');
 
   const code = program.replace(AWK_LITERAL, '""');
   if (code.includes('ENVIRON')) scope.report('credential', 'Print the environment');
@@ -100,7 +108,6 @@ async function checkAwk(invocation: Invocation): Promise<void> {
       checkPaths(scope, [filePath], 'use');
     }
   }
-  checkPaths(scope, files, 'read');
 }
 
 export const STREAM_EDITOR_RULES: RuleTable = {

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { checkPaths } from '../paths/check-path';
 import { isUnknown, UNKNOWN } from '../placeholders';
-import { checkEnvironmentAssignment, isPublicVariable } from '../shell/variables';
+import { isPublicVariable } from '../shell/variables';
 import { defineCommand, defineExternal, predictText, reportUnsafeOption } from './define-rule';
 import type { Invocation, Rule, RuleTable } from './rule';
 
@@ -21,7 +21,8 @@ function predictEcho({ args }: Invocation): string {
 }
 
 function checkPrintf(invocation: Invocation): void {
-  const [format = '', ...values] = invocation.args;
+  const args = invocation.args.slice(invocation.args[0] === '--' ? 1 : 0);
+  const [format = '', ...values] = args;
   // `-v` and `%n` assign to a variable, and zsh evaluates the arguments of `%d` as arithmetic.
   if (
     format.startsWith('-v') ||
@@ -31,7 +32,7 @@ function checkPrintf(invocation: Invocation): void {
   ) {
     reportUnsafeOption(invocation);
   }
-  const text = invocation.args.join('\n').replaceAll('\\n', '\n');
+  const text = args.join('\n').replaceAll('\\n', '\n');
   invocation.setOutput({ kind: 'text', text: /[%\\]/.test(format) ? `${text}\n${UNKNOWN}` : format });
 }
 
@@ -61,6 +62,7 @@ function checkPrintenv({ args, scope }: Invocation): void {
 function predictPathPart({ program, args }: Invocation): string | undefined {
   const [filePath, suffix] = args;
   if (filePath === undefined || filePath.startsWith('-') || args.some(isUnknown)) return undefined;
+  if (program === 'dirname' && args.length > 1) return undefined;
   return program === 'dirname' ? path.dirname(filePath) : path.basename(filePath, suffix);
 }
 
@@ -71,7 +73,6 @@ export const SYSTEM_RULES: RuleTable = {
   printf: checkPrintf,
   'test [': checkTest,
   set: checkSet,
-  unset: ({ args, scope }) => args.forEach((name) => checkEnvironmentAssignment(scope, name, '')),
   printenv: checkPrintenv,
   'basename dirname': predictText(ignoreArguments, predictPathPart),
   pwd: predictText(
@@ -82,7 +83,7 @@ export const SYSTEM_RULES: RuleTable = {
     args.every((arg) => /^\d+$/.test(arg)) ? '1' : undefined,
   ),
   'which whereis type': defineCommand('read', 'Locate a program', { operands: 'data' }),
-  'uname whoami id arch uptime df free sw_vers getconf locale tty': SHOW_SYSTEM_INFORMATION,
+  'uname whoami id uptime df free sw_vers getconf locale tty': SHOW_SYSTEM_INFORMATION,
   hostname: defineCommand('read', 'Show the host name', {
     escalations: [[/ [^\s-]| -[Fb]| --[fb]/, 'other', 'Set the host name']],
   }),
@@ -97,7 +98,7 @@ export const SYSTEM_RULES: RuleTable = {
     }),
     ({ args }) =>
       args
-        .find((arg) => arg.startsWith('+'))
+        .find((arg, index) => arg.startsWith('+') && !/^-(\w*[dv]|--d\w*)$/.test(args[index - 1] ?? ''))
         ?.slice(1)
         .replace(/%[YmdHMSsFTN]/g, '0')
         .replaceAll('%', UNKNOWN),

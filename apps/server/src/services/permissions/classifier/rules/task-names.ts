@@ -9,6 +9,10 @@ export function isBuildTaskName(name: string): boolean {
   return BUILD_TASK.test(name) && !OUTWARD_TASK.test(name);
 }
 
+export function isOutwardTaskName(name: string): boolean {
+  return OUTWARD_TASK.test(name);
+}
+
 export function isTestTaskName(name: string): boolean {
   return TEST_TASK.test(name);
 }

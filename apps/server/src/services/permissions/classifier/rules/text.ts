@@ -1,9 +1,9 @@
-import { checkPaths } from '../paths/check-path';
+import { checkPaths, getPathStats } from '../paths/check-path';
 import { checkRecursiveRead } from '../paths/sensitive-files';
 import { isUnknown } from '../placeholders';
 import { defineCommand, predictText, reportUnsafeOption, type CommandSpec } from './define-rule';
 import { parseArguments } from './parse-arguments';
-import type { Invocation, Rule, RuleTable } from './rule';
+import { predictFileContent, type Invocation, type Rule, type RuleTable } from './rule';
 
 function defineReader(spec: CommandSpec = {}): Rule {
   return defineCommand('read', 'Read {path}', { operands: 'read', ...spec });
@@ -20,18 +20,18 @@ function defineLineFilter(rule: Rule): Rule {
   };
 }
 
-/** `uniq` and `xxd` write to their second operand. */
-function defineConverter(valueOptions: string): Rule {
-  return (invocation) => {
-    const { operands } = parseArguments(invocation, { valueOptions });
-    checkPaths(invocation.scope, operands.slice(0, 1), 'read');
-    checkPaths(invocation.scope, operands.slice(1), 'write');
-  };
+/** For programs that write to their second operand, and whose options take only numbers. */
+export function checkConversion(invocation: Invocation): void {
+  const filePaths = parseArguments(invocation).operands.filter(
+    (operand) => !/^\+?(0x[\da-f]+|\d+)$/i.test(operand),
+  );
+  checkPaths(invocation.scope, filePaths.slice(0, 1), 'read');
+  checkPaths(invocation.scope, filePaths.slice(1), 'write');
 }
 
 function checkCat(invocation: Invocation): ReturnType<Rule> {
-  const { args, input } = invocation;
-  if (args.length === 0 && input) invocation.setOutput(input);
+  const { args, scope, input } = invocation;
+  invocation.setOutput(args.length === 0 && input ? input : predictFileContent(scope, args));
   if (args.join(' ') === '/dev/null') invocation.setOutput({ kind: 'text', text: '' });
   return defineReader()(invocation);
 }
@@ -65,7 +65,7 @@ function checkJsonQuery(invocation: Invocation): void {
   if (input === undefined) scope.report('read', `Query data with ${program}`);
 
   if (
-    /(?<![\w."$-])(str)?env\b(?!\s*:)|\$ENV\b/.test(
+    /(?<![\w."$-])(str)?env(subst)?\b(?!\s*:)|\$\s*ENV\b/.test(
       parsed.has('--rawfile --slurpfile') ? args.join(' ') : filter,
     )
   ) {
@@ -80,9 +80,11 @@ function checkJsonQuery(invocation: Invocation): void {
   ) {
     reportUnsafeOption(invocation);
   }
+  // yq takes its first operand as a file when one of that name exists.
+  const isFilterFile = program === 'yq' && getPathStats(scope, filter)?.isFile();
   checkPaths(
     scope,
-    parsed.has('-f --rawfile --slurpfile') ? parsed.operands : files,
+    isFilterFile || parsed.has('-f --rawfile --slurpfile') ? parsed.operands : files,
     parsed.has('-i --inplace --in-place') ? 'write' : 'read',
   );
 }
@@ -93,7 +95,8 @@ export const TEXT_RULES: RuleTable = {
   'tac rev nl od hexdump strings fold fmt expand unexpand cmp comm cksum': defineReader(),
   'md5 md5sum shasum sha1sum sha256sum sha512sum zcat': defineReader(),
   'less more bat': defineReader({
-    unsafeOptions: '-o -O --log-file --pager -k',
+    unsafeOptions:
+      '-o -O --log-file --LOG-FILE --pager -k --lesskey-file --lesskey-src --lesskey-content --generate-config-file',
     escalations: [[/ \+\D| cache /, 'other', 'Run a pager command']],
   }),
   wc: predictText(defineReader({ unsafeOptions: '--files0-from' }), ({ args }) =>
@@ -116,8 +119,8 @@ export const TEXT_RULES: RuleTable = {
       unsafeOptions: '--compress-program --files0-from',
     }),
   ),
-  uniq: defineLineFilter(defineConverter('-f -s -w')),
-  xxd: defineConverter('-l -s -c -g'),
+  uniq: defineLineFilter(checkConversion),
+  xxd: checkConversion,
   diff: checkDiff,
   'jq yq': checkJsonQuery,
 };

@@ -19,7 +19,7 @@ import {
 import { checkInterpreter } from './interpreters';
 import { parseArguments } from './parse-arguments';
 import type { Rule, RuleTable } from './rule';
-import { defineWrapper } from './wrappers';
+import { checkEmbeddedCommand, defineWrapper } from './wrappers';
 
 const INSTALL_FROM_LOCKFILE = defineCommand('build', 'Install dependencies from the lockfile');
 
@@ -101,6 +101,10 @@ export const TOOLCHAIN_RULES: RuleTable = {
       ...invocation,
       args: invocation.args.slice(/^\+[\w.-]+$/.test(invocation.args[0] ?? '') ? 1 : 0),
     }),
+  rustup: defineSubcommands({
+    show: defineCommand('read', 'Show the Rust toolchains'),
+    run: checkEmbeddedCommand,
+  }),
   'rustfmt gofmt goimports gofumpt clang-format shfmt swiftformat swift-format': RUN_FORMATTER,
 
   // Go
@@ -139,7 +143,7 @@ export const TOOLCHAIN_RULES: RuleTable = {
   }),
   'mvn mvnw': defineTaskRunner({
     buildTask:
-      /^(clean|validate|compile|test-compile|test|package|verify|install|dependency:(tree|resolve)|(spotless|checkstyle):(check|apply))$/,
+      /^(clean|validate|compile|test-compile|test|package|(failsafe:)?(integration-test|verify)|surefire:test|install|dependency:(tree|resolve)|(spotless|checkstyle):(check|apply))$/,
     valueOptions: '-pl --projects -f --file -P -D -T -rf',
     escalations: [
       [/ (deploy(:\S+)?|release:perform) /, 'irreversible', 'Publish a package'],
@@ -171,7 +175,9 @@ export const TOOLCHAIN_RULES: RuleTable = {
 
   // .NET
   dotnet: defineSubcommands({
-    'build pack': RUN_BUILD,
+    'build pack': defineCommand('build', 'Build the project', {
+      escalations: [[/ (--?|\/)t(arget)?:(?!(re)?build )/i, 'other', 'Run an MSBuild target']],
+    }),
     test: RUN_TESTS,
     format: RUN_FORMATTER,
     restore: INSTALL_FROM_LOCKFILE,
@@ -211,7 +217,7 @@ export const TOOLCHAIN_RULES: RuleTable = {
   cmake: defineCommand('build', 'Build the project', {
     unsafeOptions: '-E -P --install',
     escalations: [
-      [/ (--target|-t)[ =](?!(all|test\w*) )/, 'other', 'Build a CMake target'],
+      [/ (--target|-t)[ =](?!(all|test\w*) )| -- (-\w+ )*[a-z]/, 'other', 'Build a CMake target'],
       [/ -E (rm|remove)/, 'irreversible', 'Delete files'],
     ],
   }),
@@ -221,7 +227,21 @@ export const TOOLCHAIN_RULES: RuleTable = {
     unsafeOptions: '-t',
     escalations: [],
   }),
-  'bazel bazelisk zig': defineSubcommands({ build: RUN_BUILD, test: RUN_TESTS }),
+  'gcc g++ cc c++ clang clang++ rustc javac': defineCommand('build', 'Compile the code', {
+    escalations: [
+      [
+        / -(wrapper|B|specs|fplugin|Xclang)|(linker|ld-path|fuse-ld)=/,
+        'other',
+        'Compile with another program',
+      ],
+    ],
+  }),
+  'bazel bazelisk': defineSubcommands({
+    'build test': defineCommand('build', 'Build or test the project', {
+      unsafeOptions: '--run_under --workspace_status_command',
+    }),
+  }),
+  zig: defineSubcommands({ build: RUN_BUILD, test: RUN_TESTS }),
   mix: defineSubcommands({
     'compile format credo': RUN_BUILD,
     test: RUN_TESTS,

@@ -4,7 +4,7 @@ import { isUnknown, splitNames, UNKNOWN } from '../placeholders';
 import { checkEnvironmentAssignment } from '../shell/variables';
 import { checkUnknownCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
-import { quoteWords, readOutput, type Invocation, type Rule, type RuleTable } from './rule';
+import { quoteWords, readOutput, readStatements, type Invocation, type Rule, type RuleTable } from './rule';
 
 interface WrapperSpec {
   /** The harmless options. Any other makes the call `other`. */
@@ -42,7 +42,8 @@ export function defineWrapper(spec: WrapperSpec = {}): Rule {
     );
 
     const words = stripAssignments(invocation, parsed.operands.slice(leadingOperandCount));
-    await (spec.usesShell ? invocation.checkScript(words.join(' ')) : invocation.checkProgram(words));
+    if (!spec.usesShell) return invocation.checkProgram(words);
+    await invocation.checkScript(words.length > 0 ? words.join(' ') : readStatements(invocation));
   };
 }
 
@@ -71,7 +72,7 @@ function checkCommandBuiltin(invocation: Invocation): ReturnType<Rule> {
 async function checkXargs(invocation: Invocation): Promise<void> {
   const valueOptions = '-I -n -P -L -s -d --max-args --max-procs --delimiter';
   const parsed = parseArguments(invocation, {
-    valueOptions: `${valueOptions} -a --arg-file -J -E`,
+    valueOptions: `${valueOptions} -a --arg-file -J -E -R -S --max-chars --process-slot-var`,
     attachedValueOptions: '-i',
     stopsAtOperand: true,
   });
@@ -110,7 +111,10 @@ export const WRAPPER_RULES: RuleTable = {
   'env cross-env': checkEnv,
   command: checkCommandBuiltin,
   xargs: checkXargs,
-  'builtin exec nohup noglob': defineWrapper(),
+  'builtin nohup noglob': defineWrapper(),
+  exec: defineWrapper({ valueOptions: '-a' }),
+  // On macOS, `arch -arm64 COMMAND` runs COMMAND.
+  arch: (invocation) => (invocation.args.length > 0 ? checkEmbeddedCommand(invocation) : undefined),
   time: defineWrapper({ flags: '-p -v -l', valueOptions: '-f' }),
   'timeout gtimeout': defineWrapper({
     flags: '--foreground --preserve-status',
@@ -122,7 +126,7 @@ export const WRAPPER_RULES: RuleTable = {
   caffeinate: defineWrapper({ flags: '-d -i -m -s -u', valueOptions: '-t' }),
   'xvfb-run': defineWrapper({ flags: '-a --auto-servernum' }),
   'sudo doas pkexec': defineWrapper({
-    valueOptions: '-u -g -h -p -C -D --user --group',
+    valueOptions: '-u -g -h -p -C -D -R -T -U --user --group --chdir',
     description: 'Run a command as another user',
   }),
   'busybox shx setsid unbuffer chronic corepack': defineWrapper({
@@ -139,6 +143,6 @@ export const WRAPPER_RULES: RuleTable = {
     description: 'Run a command on another machine',
     usesShell: true,
   }),
-  'parallel flock chroot taskset strace ltrace nsenter unshare runuser systemd-run watchexec entr nodemon hyperfine mise asdf direnv nvm fnm volta conda xcrun':
+  'parallel flock chroot taskset strace ltrace nsenter unshare runuser systemd-run watchexec entr nodemon hyperfine mise asdf direnv nvm fnm volta conda xcrun pipx pixi pyenv rbenv':
     checkEmbeddedCommand,
 };

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { enterDirectory, resolvePath } from '../paths/check-path';
+import { enterDirectory, isCredential, isWritten, resolvePath } from '../paths/check-path';
 import { getFileStats } from '../paths/resolve-path';
 import { isUnknown, UNKNOWN } from '../placeholders';
 import { parseArguments } from '../rules/parse-arguments';
@@ -30,7 +30,7 @@ function changeDirectory({ args, scope, state }: BuiltinCall): Outcome {
     scope.report('other', 'Change directory through a symbolic link');
   }
   const nextState = { ...setVariable(state, 'OLDPWD', state.workingDirectory), workingDirectory };
-  const isCertain = scope.writtenPaths.has(workingDirectory) || getFileStats(workingDirectory)?.isDirectory();
+  const isCertain = getFileStats(workingDirectory)?.isDirectory() && !isWritten(scope, workingDirectory);
   return { onSuccess: [nextState], onFailure: isCertain ? [] : [state] };
 }
 
@@ -80,7 +80,15 @@ async function readLine({ args, scope, state, input }: BuiltinCall): Promise<Out
   for (const name of names) checkShellAssignment(scope, name, UNKNOWN);
   const assignAll = (value: string) => names.reduce((next, name) => setVariable(next, name, value), state);
   const lines = input?.kind === 'paths' && names.length === 1 ? await input.listPaths() : [UNKNOWN];
-  return { onSuccess: lines.map(assignAll), onFailure: [assignAll('')] };
+  // Of known text, only the lines that name a credential can make the result stricter.
+  const textLines = input?.kind === 'text' ? input.text.split('\n') : [];
+  const credentialPaths = textLines.filter((line) => isCredential(scope, line));
+  return { onSuccess: [...lines, ...credentialPaths].map(assignAll), onFailure: [assignAll('')] };
+}
+
+function unsetVariables({ args, scope, state }: BuiltinCall): Outcome {
+  for (const name of args) checkShellAssignment(scope, name, '');
+  return createOutcome([args.reduce((next, name) => setVariable(next, name, ''), state)]);
 }
 
 /** The builtins that change the shell's state. All others are rules, like programs. */
@@ -94,4 +102,5 @@ export const STATEFUL_BUILTINS = new Map<string, (call: BuiltinCall) => Outcome 
   ['local', declareVariables],
   ['readonly', declareVariables],
   ['read', readLine],
+  ['unset', unsetVariables],
 ]);

@@ -3,11 +3,11 @@ import path from 'node:path';
 import { checkPath, formatPath } from '../paths/check-path';
 import { isInside } from '../paths/resolve-path';
 import { isUnknown, splitNames } from '../placeholders';
-import { checkUnknownCommand } from '../rules/define-rule';
 import { findRule, isVersionQuery } from '../rules/find-rule';
 import type { Invocation, Output } from '../rules/rule';
-import { checkShellFile } from '../rules/shells';
-import { consumeWork, WorkLimitError, type Scope } from '../scope';
+import { checkChangedScript, checkExecutableFile } from '../rules/shells';
+import { checkUnknownProgram } from '../rules/unknown-program';
+import { consumeWork, WorkLimitError, yieldToEventLoop, type Scope } from '../scope';
 
 const MAX_DEPTH = 40;
 const SYSTEM_DIRECTORIES = splitNames('/bin /sbin /usr/bin /usr/sbin /usr/local/bin /opt/homebrew/bin');
@@ -28,6 +28,15 @@ function getProgramLocation(scope: Scope, commandName: string): 'system' | 'proj
   return isInside(scope.worktree, programPath) && PROJECT_TOOL_PATH.test(programPath) ? 'project' : 'unknown';
 }
 
+/** The definition is hidden during its own call, so that recursion ends. */
+async function checkDefinedCommand(scope: Scope, name: string, args: string[]): Promise<void> {
+  const checkCall = scope.definedCommands.get(name);
+  if (checkCall === undefined) return;
+  scope.definedCommands.delete(name);
+  await checkCall(args, scope);
+  scope.definedCommands.set(name, checkCall);
+}
+
 /** Checks one program call against its rule, and returns its predicted output. */
 export async function checkProgram(
   words: string[],
@@ -36,6 +45,8 @@ export async function checkProgram(
   checkScript: ScriptChecker,
 ): Promise<Output | undefined> {
   const scope = increaseDepth(parentScope);
+  consumeWork(scope, 'steps', Math.floor(words.length / 20));
+  await yieldToEventLoop(scope);
   const [commandName, ...args] = words;
   if (commandName === undefined) return undefined;
   if (isUnknown(commandName)) {
@@ -44,6 +55,8 @@ export async function checkProgram(
     await checkProgram(args, scope, input, checkScript);
     return undefined;
   }
+
+  await checkDefinedCommand(scope, commandName, args);
 
   let output: Output | undefined;
   const invocation: Invocation = {
@@ -64,10 +77,11 @@ export async function checkProgram(
   if (location === 'unknown') {
     scope.report('other', `Run ${formatPath(scope, commandName)}`);
     checkPath(scope, commandName, 'read');
-    if (commandName.endsWith('.sh')) await checkShellFile(invocation, commandName);
+    await checkExecutableFile(invocation, commandName);
   }
+  if (location === 'project') await checkChangedScript(invocation, commandName);
   if (isVersionQuery(invocation)) scope.report('read', `Show information about ${invocation.program}`);
-  else await (findRule(invocation.program) ?? checkUnknownCommand)(invocation);
+  else await (findRule(invocation.program) ?? checkUnknownProgram)(invocation);
   // Whatever its name, a program in the worktree is the repository's code.
   if (location === 'project') scope.report('build', `Run ${formatPath(scope, commandName)}`);
   return output;

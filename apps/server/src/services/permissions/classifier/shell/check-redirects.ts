@@ -2,7 +2,8 @@ import type { Redirection } from 'unbash';
 
 import { checkPaths, formatPath, getPathStats, resolvePath } from '../paths/check-path';
 import { isRestorable } from '../paths/query-git';
-import { markUncertain, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
+import { isUnknown } from '../placeholders';
+import { markUncertain, predictFileContent, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
 import type { Scope } from '../scope';
 import { expandToText, expandWord, joinParts, type ExpansionContext } from './expand-word';
 
@@ -14,13 +15,15 @@ interface Redirects {
   truncatedPaths: string[];
   /** True when standard output may no longer reach the pipe or substitution around the command. */
   divertsOutput: boolean;
+  /** True when a file may not open, in which case the command does not run. */
+  canFail: boolean;
 }
 
 export async function checkRedirects(
   redirects: readonly Redirection[],
   context: ExpansionContext,
 ): Promise<Redirects> {
-  const result: Redirects = { truncatedPaths: [], divertsOutput: false };
+  const result: Redirects = { truncatedPaths: [], divertsOutput: false, canFail: false };
   for (const redirect of redirects) {
     if (redirect.descriptor?.type === 'FileDescriptorVariable') {
       context.scope.report('other', 'Open a file descriptor');
@@ -38,9 +41,10 @@ export async function checkRedirects(
         redirect.descriptor?.type !== 'FileDescriptor' || redirect.descriptor.value === 1;
       result.divertsOutput ||= isStandardOutput && redirect.operator !== '<';
       const duplicatesDescriptor = redirect.operator.endsWith('&') && /^(\d+-?|-)$/.test(targets.join(' '));
+      result.canFail ||= !/^([12]|\/dev\/null)$/.test(targets.join(' '));
       if (duplicatesDescriptor) continue;
       checkPaths(context.scope, targets, redirect.operator === '<' ? 'read' : 'write');
-      if (redirect.operator.startsWith('<')) result.input = UNKNOWN_OUTPUT;
+      if (redirect.operator.startsWith('<')) result.input = predictFileContent(context.scope, targets);
       if (isStandardOutput && TRUNCATING_OPERATORS.includes(redirect.operator)) {
         result.truncatedPaths.push(...targets);
       }
@@ -52,22 +56,28 @@ export async function checkRedirects(
   return result;
 }
 
-/** Reports a file that loses its content: `: > file`, `sort file > file` and `git show HEAD:file > file`. */
+/**
+ * Records the new content of each file, and reports one that loses its content: `: > file`, `sort file > file`
+ * and `git show HEAD:file > file`. A compound command has no `words`.
+ */
 export async function checkTruncation(
   scope: Scope,
   truncatedPaths: string[],
-  words: string[],
-  output?: Output,
+  output: Output | undefined,
+  words?: string[],
 ): Promise<void> {
   const printsOldRevision =
-    words[0] === 'git' && words.some((word) => word === 'show' || word === 'cat-file');
-  const printsNothing = words.length === 0 || (output?.kind === 'text' && output.text.trim() === '');
+    words?.[0] === 'git' && words.some((word) => word === 'show' || word === 'cat-file');
+  const printsNothing = words?.length === 0 || (output?.kind === 'text' && output.text.trim() === '');
   for (const filePath of truncatedPaths) {
     const stats = getPathStats(scope, filePath);
     const resolvedPath = resolvePath(scope, filePath);
-    if (resolvedPath === null || !stats?.isFile() || stats.size === 0) continue;
+    if (resolvedPath === null) continue;
+    if (output?.kind === 'text') scope.writtenFiles.set(resolvedPath, output.text);
+    if (!stats?.isFile() || stats.size === 0) continue;
     const isAlsoInput =
-      output === undefined && words.slice(1).some((word) => resolvePath(scope, word) === resolvedPath);
+      (output?.kind !== 'text' || isUnknown(output.text)) &&
+      words?.slice(1).some((word) => resolvePath(scope, word) === resolvedPath);
     if (printsNothing || isAlsoInput) scope.report('irreversible', `Empty ${formatPath(scope, filePath)}`);
     if (printsOldRevision && !(await isRestorable(scope, resolvedPath))) {
       scope.report('irreversible', `Discard uncommitted changes in ${formatPath(scope, filePath)}`);

@@ -1,5 +1,4 @@
 import {
-  parse,
   type AndOr,
   type CommandNode,
   type CompoundList,
@@ -14,17 +13,20 @@ import {
 
 import { isUnknown, ORDINARY_FILES, UNKNOWN } from '../placeholders';
 import { markUncertain, readOutput, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
-import { consumeWork, inspectSafely, type Scope } from '../scope';
+import { consumeWork, inspectSafely, yieldToEventLoop, type Scope } from '../scope';
 import { checkConditional } from './check-conditional';
 import { increaseDepth } from './check-program';
-import { checkRedirects } from './check-redirects';
+import { checkRedirects, checkTruncation } from './check-redirects';
 import { checkSimpleCommand } from './check-simple-command';
 import { checkArithmetic, expandToText, expandWord, type ExpansionContext } from './expand-word';
+import { parseScript } from './parse-script';
 import {
+  addFailure,
   createOutcome,
   forgetChangedVariables,
   listStates,
   mergeStates,
+  setPositionalArgs,
   setVariable,
   type Outcome,
   type ShellState,
@@ -201,8 +203,10 @@ async function visitInState(node: ShellNode, state: ShellState, traversal: Trave
     case 'Subshell':
       return createOutcome([state], (await visitNode(node.body, [state], traversal)).output);
     case 'Redirected': {
-      const { input = traversal.input } = await checkRedirects(node.redirects, context);
-      return { ...(await visitNode(node.command, [state], { ...traversal, input })), output: undefined };
+      const { input = traversal.input, truncatedPaths } = await checkRedirects(node.redirects, context);
+      const outcome = await visitNode(node.command, [state], { ...traversal, input });
+      await checkTruncation(context.scope, truncatedPaths, outcome.output);
+      return { ...addFailure(outcome, state), output: undefined };
     }
     case 'Case': {
       let states = [state];
@@ -225,6 +229,12 @@ async function visitInState(node: ShellNode, state: ShellState, traversal: Trave
     case 'Coproc':
       context.scope.report('other', 'Run a shell script');
       await visitNode(node.body, [state], traversal);
+      if (node.type === 'Function') {
+        traversal.scope.definedCommands.set(node.name.value, (args, scope) => {
+          const callState = { ...state, workingDirectory: scope.workingDirectory };
+          return visitNode(node.body, [setPositionalArgs(callState, [UNKNOWN, ...args])], { scope });
+        });
+      }
       return createOutcome([state]);
   }
 }
@@ -232,6 +242,7 @@ async function visitInState(node: ShellNode, state: ShellState, traversal: Trave
 /** Checks `node` in each of `states`. A part that cannot be checked is reported, and the rest is still checked. */
 async function visitNode(node: ShellNode, states: ShellState[], traversal: Traversal): Promise<Outcome> {
   let outcome = createOutcome(states);
+  await yieldToEventLoop(traversal.scope);
   await inspectSafely(traversal.scope, async () => {
     // The commands of a compound share one input, so what is left of it for each is not known.
     const input = node.type === 'Command' ? traversal.input : markUncertain(traversal.input);
@@ -265,6 +276,6 @@ export async function checkScript(
   if (scope.depth > 0 && (isUnknown(source) || source.includes(`/${ORDINARY_FILES}`))) {
     scope.report('other', 'Run a script that is only known at run time');
   }
-  const variables = new Map(positionalArgs.map((value, index) => [String(index), value]));
-  await visitScript(parse(source), { workingDirectory: scope.workingDirectory, variables }, scope);
+  const state = { workingDirectory: scope.workingDirectory, variables: new Map() };
+  await visitScript(parseScript(source), setPositionalArgs(state, positionalArgs), scope);
 }

@@ -6,7 +6,7 @@ import { STATEFUL_BUILTINS } from './check-builtin';
 import { checkProgram, type ScriptChecker } from './check-program';
 import { checkRedirects, checkTruncation } from './check-redirects';
 import { expandToText, expandWord, type ExpansionContext } from './expand-word';
-import { createOutcome, setVariable, type Outcome, type ShellState } from './shell-state';
+import { addFailure, createOutcome, setVariable, type Outcome, type ShellState } from './shell-state';
 import { checkEnvironmentAssignment, checkShellAssignment } from './variables';
 
 async function expandAssignment(assignment: Assignment, context: ExpansionContext): Promise<string> {
@@ -60,6 +60,7 @@ export async function checkSimpleCommand(
     input = pipedInput,
     truncatedPaths,
     divertsOutput,
+    canFail,
   } = await checkRedirects(command.redirects, context);
   const checkBuiltin = STATEFUL_BUILTINS.get(name ?? '');
   const outcome = checkBuiltin
@@ -68,6 +69,9 @@ export async function checkSimpleCommand(
         [name === undefined ? assignedState : state],
         await checkProgram(words, scope, input, checkScript),
       );
-  await checkTruncation(scope, truncatedPaths, words, outcome.output);
-  return divertsOutput ? { ...outcome, output: undefined } : outcome;
+  await checkTruncation(scope, truncatedPaths, outcome.output, words);
+  return {
+    ...(canFail ? addFailure(outcome, state) : outcome),
+    output: divertsOutput ? undefined : outcome.output,
+  };
 }

@@ -11,6 +11,7 @@ import { expandGlob } from '../paths/expand-glob';
 import { expandBraces, MAX_BRACE_EXPANSIONS } from '../paths/match-glob';
 import { isUnknown, UNKNOWN } from '../placeholders';
 import { consumeWork, WorkLimitError, type Scope } from '../scope';
+import { getArgumentList } from './shell-state';
 import { readVariable } from './variables';
 
 export interface ExpansionContext {
@@ -181,6 +182,8 @@ function expandField(field: Fragment[], scope: Scope): string[] {
 /** Returns the arguments that `word` becomes, after brace, tilde, variable, command and file-name expansion. */
 export async function expandWord(word: Word, context: ExpansionContext): Promise<string[]> {
   if (!word.parts) return [await expandToText(word, context)];
+  const argumentList = /^"\$(@|\{@\})"$/.test(word.text) ? getArgumentList(context.variables) : undefined;
+  if (argumentList) return argumentList;
 
   let alternatives: Fragment[][] = [[]];
   for (const [index, part] of word.parts.entries()) {

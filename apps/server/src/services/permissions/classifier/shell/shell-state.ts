@@ -44,6 +44,27 @@ export function listStates({ onSuccess, onFailure }: Outcome): ShellState[] {
   return mergeStates(onSuccess, onFailure);
 }
 
+/** Adds the case in which a redirection fails, so that the command has no effect on `state`. */
+export function addFailure(outcome: Outcome, state: ShellState): Outcome {
+  return { ...outcome, onFailure: mergeStates(outcome.onFailure, [state]) };
+}
+
+/** Not a valid variable name, so that a script cannot set it. The value is a JSON array. */
+const ARGUMENT_LIST = 'argument list';
+
+/** Binds `$0`, `$1` and so on, and `"$@"`. */
+export function setPositionalArgs(state: ShellState, args: string[]): ShellState {
+  if (args.length === 0) return state;
+  const variables = new Map([...state.variables].filter(([name]) => !/^\d+$/.test(name)));
+  for (const [index, value] of args.entries()) variables.set(String(index), value);
+  return { ...state, variables: variables.set(ARGUMENT_LIST, JSON.stringify(args.slice(1))) };
+}
+
+export function getArgumentList(variables: ShellState['variables']): string[] | undefined {
+  const text = variables.get(ARGUMENT_LIST);
+  return text === undefined || text === UNKNOWN ? undefined : JSON.parse(text);
+}
+
 /** A variable that a loop iteration changes is unknown to the next, which keeps the number of states small. */
 export function forgetChangedVariables(before: ShellState, after: ShellState): ShellState {
   const variables = [...after.variables].map(([name, value]): [string, string] => {

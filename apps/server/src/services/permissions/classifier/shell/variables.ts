@@ -36,7 +36,7 @@ const HARMLESS_ASSIGNMENTS: [name: RegExp, value: RegExp][] = [
 /** Variables that the shell interprets, or that are likely exported already, so that no `export` is needed. */
 const SPECIAL_NAME =
   /PATH$|_PROXY$|OPTS$|OPTIONS$|FLAGS$|EDITOR$|PAGER$|HOME$|CONFIG|^(IFS|ENV|SHELL|(OLD)?PWD|PS\d|TMPDIR|VISUAL|CC|CXX|GLOBIGNORE|POSIXLY_CORRECT|ZDOTDIR|(READ)?NULLCMD|RANDOM|SECONDS|OPTIND|LESS\w*|GO(ROOT|BIN|ENV|PROXY))$|^(LD|DYLD|GIT|SSH|NODE|NPM|CARGO|XDG|JAVA)_|^(BASH|PYTHON|PERL|RUBY|RUSTC|PROMPT)/;
-const SPECIAL_LOWERCASE_NAME = /^(path|cdpath|fpath|\w+_proxy|npm_config_\w+)$/;
+const SPECIAL_LOWERCASE_NAME = /^(_|argv|path|cdpath|fpath|\w+_proxy|npm_config_\w+)$/;
 
 export function isPublicVariable(name: string): boolean {
   return PUBLIC_NAME.test(name) || name === 'HOME' || name === 'PWD';

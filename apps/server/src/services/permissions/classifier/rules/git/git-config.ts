@@ -32,6 +32,7 @@ export function checkConfigCommand(invocation: Invocation): void {
     parsed.operands.length === 1 && invocation.args.at(-1) === firstOperand && firstOperand !== 'edit';
   const isQuery = parsed.hasOnly(QUERY_OPTIONS) && (endsWithOnlyKey || /^(get|list|)$/.test(firstOperand));
   scope.report(isQuery ? 'read' : 'other', isQuery ? 'Show git settings' : 'Change git settings');
+  if (!isQuery) scope.savedGitSettings.push(parsed.operands.slice(-2).join('='));
   checkPaths(scope, parsed.getValues('-f --file'), 'read');
   if (parsed.operands.some((operand) => /token|password|extraheader|^credential/i.test(operand))) {
     scope.report('credential', 'Use a git login');

@@ -65,5 +65,10 @@ export const GIT_HISTORY_RULES: RuleTable = {
   }),
   'filter-branch filter-repo': defineCommand('irreversible', 'Rewrite the history'),
   prune: defineCommand('irreversible', 'Delete unreachable commits'),
+  lfs: defineExternal('Run Git LFS', [
+    /^ (prune|migrate (import|export)) /,
+    'irreversible',
+    'Delete or rewrite large files',
+  ]),
   gc: defineExternal('Compact the repository', [/ --pr/, 'irreversible', 'Delete unreachable commits']),
 };

@@ -1,5 +1,6 @@
 import { checkPath, checkPaths, getPathStats } from '../../paths/check-path';
 import { checkRecursiveRead, listRepresentativePaths, listSensitiveFiles } from '../../paths/sensitive-files';
+import { isSourceGlob } from '../../paths/sensitive-paths';
 import { defineCommand, predictText, reportUnsafeOption } from '../define-rule';
 import { parseArguments } from '../parse-arguments';
 import type { Invocation, Rule, RuleTable } from '../rule';
@@ -7,7 +8,8 @@ import { checkSearch } from '../search';
 import { checkConfigCommand } from './git-config';
 
 const EXCLUDING_PATHSPEC = /^:([!^]|\(exclude)/;
-const LOG_VALUE_OPTIONS = '-S -G -L --grep --author --since --until --after --before --output --contents';
+const LOG_VALUE_OPTIONS = `-S -G -L --grep --author --since --until --after --before --output --contents
+  --ignore-revs-file`;
 
 /** Checks revisions and pathspecs whose content is printed or recorded. `HEAD:.env` names the file `.env`. */
 export async function checkPathspecs({ scope }: Invocation, operands: string[]): Promise<void> {
@@ -15,7 +17,7 @@ export async function checkPathspecs({ scope }: Invocation, operands: string[]):
     const filePath = operand.replace(/^(:\/|:\(.*?\)|.*:)/, '') || '.';
     checkPaths(scope, [operand, filePath], 'read');
     // Git expands a quoted glob itself.
-    if (/^\.[^/]*[*?[]/.test(filePath)) {
+    if (/^[^/]*[*?[]/.test(filePath) && !isSourceGlob(filePath)) {
       checkPaths(scope, await listSensitiveFiles(scope, '.', { includeGlobs: [filePath] }), 'read');
     }
   }
@@ -33,7 +35,9 @@ function defineHistoryQuery(description: string): Rule {
     const parsed = parseArguments(invocation, { valueOptions: LOG_VALUE_OPTIONS });
     scope.report('read', description);
     if (parsed.has('--output --ext-diff')) reportUnsafeOption(invocation);
-    checkPaths(scope, parsed.getValues('--output --contents'), 'use');
+    checkPaths(scope, parsed.getValues('--output --contents --ignore-revs-file'), 'use');
+    // Here `-S` names a file of revisions, whose invalid lines git prints.
+    if (/blame|annotate/.test(invocation.program)) checkPaths(scope, parsed.getValues('-S'), 'read');
     await checkPathspecs(invocation, [
       ...parsed.operands,
       ...parsed.getValues('-L').map((range) => range.replace(/.*:/, '')),
@@ -57,13 +61,23 @@ function checkLsFiles(invocation: Invocation): void {
 }
 
 async function checkGitGrep(invocation: Invocation): Promise<void> {
-  const parsed = parseArguments(invocation, { valueOptions: '-e -f -A -B -C -m' });
+  const parsed = parseArguments(invocation, {
+    valueOptions:
+      '-e -f -A -B -C -m --max-count --max-depth --threads --context --after-context --before-context',
+  });
   if (parsed.has('-O --open-files-in-pager')) reportUnsafeOption(invocation);
   const filter = { skipsIgnored: !parsed.has('--no-index --no-exclude-standard') };
-  await checkSearch(invocation, { parsed, isRecursive: true, filter });
-  for (const operand of parsed.operands.slice(1)) {
-    checkPath(invocation.scope, operand.replace(/.*:/, '') || '.', 'read');
-  }
+  const operands = parsed.operands.slice(parsed.has('-e -f') ? 0 : 1);
+  for (const operand of operands) checkPath(invocation.scope, operand.replace(/.*:/, '') || '.', 'read');
+  // A revision, an exclusion or a wide glob leaves the whole directory in the search.
+  const isNarrowing = (operand: string) => isSourceGlob(operand) || getPathStats(invocation.scope, operand);
+  const searchesEverything = !operands.some(isNarrowing) || operands.includes('*');
+  const searchOperands = searchesEverything ? [...parsed.operands, '.'] : parsed.operands;
+  await checkSearch(invocation, {
+    parsed: { ...parsed, operands: searchOperands },
+    isRecursive: true,
+    filter,
+  });
 }
 
 /** A commit hash or a branch name is predicted as `HEAD`, which is as harmless. */
@@ -93,6 +107,7 @@ export const GIT_QUERY_RULES: RuleTable = {
   ),
   'ls-tree show-ref show-branch for-each-ref name-rev cherry count-objects check-ignore check-attr version':
     QUERY_REPOSITORY,
+  help: defineCommand('read', 'Show the git manual', { operands: 'data', unsafeOptions: '-w --web' }),
   config: checkConfigCommand,
   'credential credential-store credential-cache credential-osxkeychain': defineCommand(
     'credential',

@@ -30,11 +30,11 @@ function isForcedByConfig(config: GitConfigEntry[], remote: string | undefined):
 export async function checkPush(invocation: Invocation, config: GitConfigEntry[]): Promise<void> {
   const { scope } = invocation;
   const parsed = parseArguments(invocation, {
-    valueOptions: '-o --push-option --repo --receive-pack --exec',
+    valueOptions: '-o --push-option --repo --receive-pack --exec --recurse-submodules',
   });
   const [remote, ...refspecs] = parsed.operands;
   const isForced =
-    parsed.has('-f --force-with-lease --mirror') ||
+    parsed.has('-f --force-with-lease --force-if-includes --mirror') ||
     parsed.operands.some((refspec) => refspec.startsWith('+')) ||
     isForcedByConfig(config, remote);
   const deletedRefspec = refspecs.find((refspec) => /^:./.test(refspec));
@@ -94,7 +94,11 @@ export const GIT_REMOTE_RULES: RuleTable = {
           invocation.args.filter((arg) => arg !== '-n'),
         ),
       'update prune': defineFetch('Fetch from the remote'),
-      'add set-url rename remove rm set-head set-branches': defineExternal('Change the saved remotes'),
+      'add set-url rename remove rm set-head set-branches': defineExternal('Change the saved remotes', [
+        / --mirror/,
+        'force_push',
+        'Save a remote that every push overwrites',
+      ]),
     },
     { flags: '-v --verbose', defaultRule: LIST_REMOTES },
   ),

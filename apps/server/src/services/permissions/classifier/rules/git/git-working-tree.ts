@@ -5,6 +5,7 @@ import { formatName, isUnknown, ORDINARY_FILES, UNKNOWN } from '../../placeholde
 import type { Scope } from '../../scope';
 import { defineCommand, defineExternal, defineSubcommands, reportUnsafeOption } from '../define-rule';
 import { parseArguments, type ParsedArguments } from '../parse-arguments';
+import { checkPatch } from '../patches';
 import type { Invocation, RuleTable } from '../rule';
 import { checkPathspecs } from './git-queries';
 
@@ -93,7 +94,11 @@ async function checkAdd(invocation: Invocation): Promise<void> {
   }
 }
 
-const SAVE_STASH = defineCommand('git', 'Stash changes', { operands: 'data', valueOptions: '-m --message' });
+const SAVE_STASH = defineCommand('git', 'Stash changes', {
+  operands: 'data',
+  valueOptions: '-m --message',
+  inputOptions: '--pathspec-from-file',
+});
 
 const checkStashSubcommand = defineSubcommands({
   'push save create store': SAVE_STASH,
@@ -109,10 +114,10 @@ function checkApply(invocation: Invocation): void {
   const parsed = parseArguments(invocation);
   const isQuery =
     parsed.hasExact('--check --stat --numstat') && parsed.hasOnly('--check --stat --numstat -v --verbose');
-  // A patch can change any file, including hooks and agent settings.
-  invocation.scope.report(isQuery ? 'read' : 'other', isQuery ? 'Check a patch' : 'Apply a patch');
-  if (!isQuery && parsed.has('-R --reverse')) reportDiscard(invocation.scope);
   checkPaths(invocation.scope, parsed.operands, 'read');
+  if (isQuery) return invocation.scope.report('read', 'Check a patch');
+  if (parsed.has('-R --reverse')) reportDiscard(invocation.scope);
+  checkPatch(invocation, parsed.operands);
 }
 
 export const GIT_WORKING_TREE_RULES: RuleTable = {

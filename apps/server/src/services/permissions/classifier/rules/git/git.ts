@@ -48,7 +48,10 @@ async function checkGit(invocation: Invocation): Promise<void> {
     args,
     scope,
   };
-  const readConfig = async () => [...(await readGitConfig(scope)), ...settings.map(parseSetting)];
+  const readConfig = async () => [
+    ...(await readGitConfig(scope)),
+    ...[...scope.savedGitSettings, ...settings].map(parseSetting),
+  ];
   if (subcommand === 'push') return checkPush(subcommandInvocation, await readConfig());
   const rule = SUBCOMMAND_RULES.get(subcommand);
   if (rule) return rule(subcommandInvocation);
@@ -64,4 +67,8 @@ async function checkGit(invocation: Invocation): Promise<void> {
   await invocation.checkScript(`${command} ${quoteWords(args)}`, scope);
 }
 
-export const GIT_RULES: RuleTable = { 'git hub': checkGit };
+export const GIT_RULES: RuleTable = {
+  'git hub': checkGit,
+  'git-push git-reset git-clean git-filter-repo': (invocation) =>
+    checkGit({ ...invocation, args: [invocation.program.slice('git-'.length), ...invocation.args] }),
+};

@@ -40,7 +40,7 @@ async function checkTaskRunner(invocation: Invocation): Promise<void> {
     ...(isNx && targets.length === 0 ? words.slice(0, 1).map((word) => word.split(':')[1] ?? word) : words),
   ];
   if (tasks.length === 0) return checkUnknownCommand(invocation);
-  if (tasks[0] === 'publish') return PUBLISH_PACKAGE(invocation);
+  if (tasks[0] === 'publish' || (isNx && tasks[0] === 'release')) return PUBLISH_PACKAGE(invocation);
   if (tasks[0] === 'exec') await invocation.checkScript(parsed.operands.slice(1).join(' '));
 
   checkPossiblePaths(invocation.scope, invocation.args);
@@ -71,7 +71,7 @@ async function checkNode(invocation: Invocation): Promise<void> {
   const { args, scope } = invocation;
   const [firstArgument, secondArgument] = args;
   if (firstArgument === '--run' && secondArgument !== undefined) {
-    return checkPackageScript(invocation, await findCurrentPackage(scope), secondArgument, args.slice(2));
+    return checkPackageScript(invocation, findCurrentPackage(scope), secondArgument, args.slice(2));
   }
   const toolName = /^(?:\.\/)?node_modules\/(?:\.bin\/([\w-]+)|([\w-]+)\/(?:bin\/)?\2\.[cm]?js)$/
     .exec(firstArgument ?? '')
@@ -87,16 +87,19 @@ async function checkNode(invocation: Invocation): Promise<void> {
   const loadsCode = parsed.has('-e --eval -p --print') || args.some((arg) => arg.includes('data:'));
   if (parsed.hasExact('--test') && !loadsCode) return RUN_TESTS(invocation);
   if (parsed.hasExact('--check -c') && parsed.hasOnly('--check -c')) return RUN_LINTER(invocation);
-  checkInterpreter(invocation);
+  await checkInterpreter(invocation);
 }
 
 /** These options empty a directory of the caller's choice. */
 const RUN_BUNDLER = defineCommand('build', 'Build the project', {
-  unsafeOptions: '--emptyOutDir --output-clean --delete-dir-on-start',
+  unsafeOptions: '--output-clean --delete-dir-on-start',
 });
 
 const FRAMEWORK_RULE = defineSubcommands({
-  build: RUN_BUNDLER,
+  build: defineCommand('build', 'Build the project', {
+    clearedOptions: '--outDir -o --output-dir --output-path --dest',
+    unsafeOptions: '--emptyOutDir',
+  }),
   'lint check typecheck': RUN_LINTER,
   test: RUN_TESTS,
 });
@@ -104,17 +107,24 @@ const FRAMEWORK_RULE = defineSubcommands({
 /** The programs that `npx` may run without approval, subject to their own rule. */
 const NODE_TOOLS: RuleTable = {
   'tsc vue-tsc tsgo svelte-check tsd': defineCommand('build', 'Type-check or compile the code'),
-  'jest vitest mocha ava tap jasmine uvu': RUN_TESTS,
-  'eslint oxlint stylelint standard xo markdownlint markdownlint-cli2 knip depcheck madge': RUN_LINTER,
+  'jest vitest': defineCommand('build', 'Run the tests', {
+    clearedOptions: '--coverage.reportsDirectory --cacheDirectory',
+  }),
+  'mocha ava tap jasmine uvu': RUN_TESTS,
+  'eslint oxlint stylelint standard xo markdownlint markdownlint-cli2 depcheck madge': RUN_LINTER,
+  knip: defineCommand('build', 'Check the code', {
+    escalations: [[/ --allow-remove-files /, 'irreversible', 'Delete unused files']],
+  }),
   prettier: RUN_FORMATTER,
   'webpack rspack rollup esbuild swc babel': RUN_BUNDLER,
   'tsup tsdown': defineCommand('build', 'Build the project', {
+    clearedOptions: '-d --out-dir',
     unsafeOptions: '--onSuccess --on-success --clean',
   }),
   biome: defineSubcommands({ 'check lint ci': RUN_LINTER, format: RUN_FORMATTER }),
   'vite next nuxt nuxi astro ng parcel nest react-scripts vue-cli-service remix storybook': FRAMEWORK_RULE,
   playwright: defineSubcommands({
-    test: defineCommand('build', 'Run the tests', { unsafeOptions: '--output' }),
+    test: defineCommand('build', 'Run the tests', { clearedOptions: '--output' }),
   }),
   cypress: defineSubcommands({ run: RUN_TESTS }),
   'c8 nyc': defineWrapper({ flags: '--all', valueOptions: '-r --reporter' }),

@@ -14,6 +14,7 @@ import {
   USE_REGISTRY_LOGIN,
   WITHDRAW_PACKAGE,
 } from '../define-rule';
+import { checkInterpreter } from '../interpreters';
 import { parseArguments, type ParsedArguments } from '../parse-arguments';
 import type { Invocation, RuleTable } from '../rule';
 import { isBuildTaskName } from '../task-names';
@@ -43,8 +44,8 @@ const BUILTIN_RULES = indexRules({
   'ls list ll why explain root prefix bin': LIST_PACKAGES,
   'add update up upgrade link dedupe': INSTALL_PACKAGE,
   'uninstall remove rm un r unlink prune': REMOVE_PACKAGE,
-  'publish pub': PUBLISH_PACKAGE,
-  'unpublish deprecate': WITHDRAW_PACKAGE,
+  'publish publis publi publ pub pu': PUBLISH_PACKAGE,
+  'unpublish unpub deprecate': WITHDRAW_PACKAGE,
   'login logout adduser add-user token': USE_REGISTRY_LOGIN,
   'config c get set': defineExternal('Use package manager settings', [
     /auth|token|password/i,
@@ -102,6 +103,9 @@ async function checkInstall(invocation: Invocation, packages: Package[]): Promis
 
 async function checkPackageManager(outerInvocation: Invocation): Promise<void> {
   const { program } = outerInvocation;
+  if (program === 'bun' && /^(-e|--eval|--print)$/.test(outerInvocation.args[0] ?? '')) {
+    return checkInterpreter(outerInvocation);
+  }
   const { levels, selectors, isRecursive, isRun, words } = parseCommandLine(outerInvocation);
   const [command = program === 'yarn' && !isRun ? 'install' : 'ls', ...args] = words;
   // An unknown option before the command could take the command as its value.
@@ -151,11 +155,12 @@ async function checkPackageManager(outerInvocation: Invocation): Promise<void> {
     allLevels.some((level) => level.has(`${RECURSIVE_OPTIONS} -w --workspace-root`));
   const packages = usesWorkspaces
     ? await findWorkspacePackages(scope, isInstall ? [] : allSelectors)
-    : await findCurrentPackage(scope);
+    : findCurrentPackage(scope);
   if (isInstall) return checkInstall(invocation, packages);
 
   const scriptName = !isRun && /^(t|tst)$/.test(command) ? 'test' : command;
   const hasScript = packages.some(({ scripts }) => scriptName in scripts);
+  if (!hasScript && scriptName === 'env') scope.report('credential', 'Print the environment');
   // With no script of that name, all but npm run the installed program.
   if (!hasScript && program !== 'npm' && (isNodeTool(command) || !isBuildTaskName(scriptName))) {
     return checkPackageBinary({ ...invocation, args: words });

@@ -23,15 +23,15 @@ const manifestSchema = z.object({
 
 export type Package = z.infer<typeof manifestSchema> & { directory: string };
 
-async function readPackage(scope: Scope, directory: string): Promise<Package | null> {
-  const text = await readProjectFile(scope, path.join(directory, 'package.json'));
+function readPackage(scope: Scope, directory: string): Package | null {
+  const text = readProjectFile(scope, path.join(directory, 'package.json'));
   return text === null ? null : { ...manifestSchema.parse(JSON.parse(text.trim())), directory };
 }
 
 /** Returns the nearest package at or above the working directory, as a list of at most one. */
-export async function findCurrentPackage(scope: Scope): Promise<Package[]> {
+export function findCurrentPackage(scope: Scope): Package[] {
   for (let directory = scope.workingDirectory; directory !== '/'; directory = path.dirname(directory)) {
-    const currentPackage = await readPackage(scope, directory);
+    const currentPackage = readPackage(scope, directory);
     if (currentPackage) return [currentPackage];
   }
   return [];
@@ -41,7 +41,7 @@ async function listPackages(scope: Scope, directory: string, depth: number): Pro
   const entries = await readdir(directory, { withFileTypes: true });
   consumeWork(scope, 'directoryEntries', entries.length);
   const ownPackage = entries.some(({ name }) => name === 'package.json')
-    ? await readPackage(scope, directory)
+    ? readPackage(scope, directory)
     : null;
   const packages = ownPackage ? [ownPackage] : [];
   for (const entry of depth < MAX_WORKSPACE_DEPTH ? entries : []) {
@@ -103,7 +103,7 @@ export async function checkPackageScript(
 
 /** Checks every script whose name matches `pattern`, such as `build:*`. */
 export async function checkMatchingScripts(invocation: Invocation, pattern: string): Promise<void> {
-  const packages = await findCurrentPackage(invocation.scope);
+  const packages = findCurrentPackage(invocation.scope);
   const [glob = '', ...args] = pattern.split(' ');
   const names = packages.flatMap(({ scripts }) => Object.keys(scripts)).filter(createGlobMatcher(glob));
   for (const name of names.length > 0 ? names : [glob]) {
