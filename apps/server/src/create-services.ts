@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import type { AgentAdapter } from './services/agents/agent-adapter';
 import { AuthService } from './services/auth/auth-service';
 import { DeviceService } from './services/auth/device-service';
+import { ExternalService } from './services/external/external-service';
 import { createGitServices } from './services/git/create-git-services';
 import { IdempotencyStore } from './services/idempotency-store';
 import { MachineService, type WakeDestination } from './services/machines/machine-service';
@@ -55,6 +56,7 @@ export function createServices(
       launcher.launchSession(options, { launchSource: 'schedule', sessionId }),
     hasSession: (sessionId) => sessions.findRow(sessionId) !== undefined,
   });
+  const external = new ExternalService({ ...context, ...gitServices, ...resultServices, ...sessionServices });
   const push = new PushService(context, sessionServices);
   const terminals = new TerminalService(context.config, (sessionId) => views.getSession(sessionId).worktree);
   const sleepInhibitor = sleepInhibitorCommand && new SleepInhibitor(context, sleepInhibitorCommand);
@@ -79,6 +81,7 @@ export function createServices(
       void gitServices.repoCatalog.refresh();
       push.start();
       await sessionServices.startSessions();
+      await external.start();
       schedules.start();
     },
 
@@ -86,6 +89,7 @@ export function createServices(
     async stop(): Promise<void> {
       terminals.stop();
       await schedules.stop();
+      await external.stop();
       await sessionServices.stopSessions();
       await push.stop();
       await resultServices.changeTracker.waitUntilIdle();

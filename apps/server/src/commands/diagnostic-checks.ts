@@ -9,6 +9,7 @@ import type { Config } from '../config';
 import { listenOnPort } from '../http/listen';
 import type { AgentAdapter } from '../services/agents/agent-adapter';
 import { findProgram } from '../services/agents/agent-process';
+import { checkPlugin, PLUGIN_REMEDY } from '../services/external/check-plugin';
 import { checkPushTransport } from '../services/push/check-push-transport';
 import { withDeviceStore } from './device-store';
 import { getLocalUrl } from './server-url';
@@ -110,5 +111,6 @@ export function createDiagnosticChecks(config: Config, agentAdapters: AgentAdapt
       // Claude Code is included with the server, so its failure is a broken installation.
       isOptional: adapter.agentType !== 'claude',
     })),
+    { name: 'Claude Code plugin', run: () => checkPlugin(config), remedy: PLUGIN_REMEDY, isOptional: true },
   ];
 }

@@ -23,7 +23,7 @@ import { ClaudeMessageHandler } from './message-handler';
 import { ClaudePermissionHandler, SHELL_INSTRUCTIONS } from './permission-handler';
 import { SubagentUsageReader } from './subagent-usage-reader';
 import { SERVER_TOOL_NAMESPACE } from './tool-use';
-import { ClaudeTranscriptMapper } from './transcript-mapper';
+import { ClaudeTranscriptMapper, SDK_ENTRYPOINT } from './transcript-mapper';
 import { UsageLedger } from './usage-ledger';
 
 /** The first retry can succeed with a refreshed login. Claude Code's later ones only delay the failure. */
@@ -95,6 +95,8 @@ export class ClaudeRun implements AgentRun {
           CLAUDE_CODE_ENABLE_TODO_TOOLS: '1',
           ...environment,
           CLAUDE_CODE_EMIT_SESSION_STATE_EVENTS: '1',
+          // The SDK's default. A server that was started from Claude Code inherits another value.
+          CLAUDE_CODE_ENTRYPOINT: SDK_ENTRYPOINT,
         },
         spawnClaudeCodeProcess: (spawnOptions) => {
           this.process = new AgentProcess(spawnOptions);

@@ -40,6 +40,9 @@ interface StructuredOutput {
   task?: { id: string };
 }
 
+/** The `entrypoint` of the transcript rows that an agent writes when this server has started it. */
+export const SDK_ENTRYPOINT = 'sdk-ts';
+
 const SYSTEM_REMINDER_PATTERN = /<system-reminder[^>]*>.*?<\/system-reminder[^>]*>/gs;
 const EXIT_CODE_PATTERN = /^Exit code (\d+)\n?/;
 const ABORTED_COMMAND_PATTERN = /Command timed out|\[Request interrupted|Command was aborted/;
