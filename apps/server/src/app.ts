@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import { createServices, type ServiceAdapters, type Services } from './create-services';
 import { lockDataDirectory, openDatabase } from './db/database';
+import { rejectUnparsedRequest } from './http/client-error';
 import { rejectPublicConnections } from './http/connection-filter';
 import { listenOnPort } from './http/listen';
 import { createRequestListener, type Middleware } from './http/request-listener';
@@ -44,6 +45,7 @@ function createServers(services: Services, middleware: Middleware | undefined) {
       : listener(request, response),
   );
   rejectPublicConnections(httpServer, logger);
+  httpServer.on('clientError', rejectUnparsedRequest);
   const socketServer = createSocketServer(httpServer, services);
   if (middleware) {
     socketServer.engine.use(middleware);

@@ -56,6 +56,14 @@ export function createRequestListener(
   executor: RouteExecutor,
   logger: Logger,
 ): RequestListener {
+  const routeRequest = createRouter(routes, executor, logger).fetch;
   // Elysia's own listen() would break the WebSocket upgrade of Socket.IO.
-  return toNodeHandler(createRouter(routes, executor, logger).fetch) as RequestListener;
+  return toNodeHandler((request) => {
+    try {
+      return routeRequest(request);
+    } catch {
+      // The router parses the URL outside its own error handling, and an exception would end the process.
+      return createErrorResponse(new ApiError('invalid_request', 'The request URL is invalid'));
+    }
+  }) as RequestListener;
 }

@@ -1,12 +1,7 @@
-import { idSchema } from '@pennant/shared';
-import * as z from 'zod';
-
 import type { Services } from '../create-services';
 import type { EventBus } from '../services/event-bus';
 import type { HandlerRegistrar } from './socket-handler';
 import type { ClientSocket, SocketServer } from './socket-types';
-
-const subscriptionSchema = z.object({ sessionId: idSchema });
 
 function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
@@ -29,12 +24,10 @@ export function registerSessionHandlers(
   registerHandler: HandlerRegistrar,
   services: Services,
 ): void {
-  registerHandler('session:subscribe', subscriptionSchema, ({ sessionId }) => {
+  registerHandler('session:subscribe', ({ sessionId }) => {
     const { lastSeq } = services.views.getSession(sessionId);
     void socket.join(getSessionRoom(sessionId));
     return { lastSeq };
   });
-  registerHandler('session:unsubscribe', subscriptionSchema, ({ sessionId }) =>
-    socket.leave(getSessionRoom(sessionId)),
-  );
+  registerHandler('session:unsubscribe', ({ sessionId }) => socket.leave(getSessionRoom(sessionId)));
 }

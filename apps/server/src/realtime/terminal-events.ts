@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  terminalAttachSchema,
-  terminalInputSchema,
-  terminalReferenceSchema,
-  terminalResizeSchema,
-} from '@pennant/shared';
+import { ApiError } from '@pennant/shared';
 
 import type { TerminalAttachment, TerminalClient } from '../services/terminal/shared-terminal';
 import type { TerminalService } from '../services/terminal/terminal-service';
@@ -44,7 +38,7 @@ export function registerTerminalHandlers(
     };
   }
 
-  registerHandler('terminal:attach', terminalAttachSchema, async (request) => {
+  registerHandler('terminal:attach', async (request) => {
     const terminal = await terminals.openTerminal(request);
     if (socket.connected) {
       detachTerminal(terminal.id);
@@ -52,12 +46,8 @@ export function registerTerminalHandlers(
     }
     return { terminalId: terminal.id };
   });
-  registerHandler('terminal:detach', terminalReferenceSchema, ({ terminalId }) => detachTerminal(terminalId));
-  registerHandler('terminal:input', terminalInputSchema, ({ terminalId, data }) =>
-    getAttachment(terminalId).write(data),
-  );
-  registerHandler('terminal:resize', terminalResizeSchema, ({ terminalId, ...size }) =>
-    getAttachment(terminalId).resize(size),
-  );
+  registerHandler('terminal:detach', ({ terminalId }) => detachTerminal(terminalId));
+  registerHandler('terminal:input', ({ terminalId, data }) => getAttachment(terminalId).write(data));
+  registerHandler('terminal:resize', ({ terminalId, ...size }) => getAttachment(terminalId).resize(size));
   socket.on('disconnect', () => [...attachments.keys()].forEach(detachTerminal));
 }

@@ -12,10 +12,13 @@ import { onTestFinished } from 'vitest';
 
 export type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
-interface RawRequest {
+export interface RawRequest {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
   body?: unknown;
+  /** These two are sent as they are, in place of the encoded `params` and `body`. */
+  rawPath?: string;
+  rawBody?: string;
   headers?: Record<string, string>;
   /** Replaces the client's token. Null sends none. */
   token?: string | null;
@@ -25,14 +28,14 @@ export function createApiClient(url: string, defaultToken: string) {
   /** Sends any input, and resolves with the response whatever its status. */
   async function send(
     name: EndpointName,
-    { params, query = {}, body, headers, token = defaultToken }: RawRequest = {},
+    { params, query = {}, body, rawPath, rawBody, headers, token = defaultToken }: RawRequest = {},
   ) {
     const { method, path } = ENDPOINTS[name];
     const search = new URLSearchParams(
       Object.entries(query).flatMap(([key, value]) => (value === undefined ? [] : [[key, String(value)]])),
     );
     const response = await fetch(
-      `${url}${buildEndpointPath(path, params)}${search.size ? `?${search}` : ''}`,
+      `${url}${rawPath ?? buildEndpointPath(path, params)}${search.size ? `?${search}` : ''}`,
       {
         method,
         headers: {
@@ -40,7 +43,7 @@ export function createApiClient(url: string, defaultToken: string) {
           ...(token && { authorization: `Bearer ${token}` }),
           ...headers,
         },
-        body: JSON.stringify(body),
+        body: rawBody ?? JSON.stringify(body),
       },
     );
     const text = await response.text();

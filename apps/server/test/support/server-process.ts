@@ -54,15 +54,9 @@ export async function runCli(cliArguments: string[], options: ServerProcessOptio
   return { exitCode: await exitCode, ...output };
 }
 
-/** Starts the built server as its own process. It stops when the test ends. */
-export async function startServerProcess({
-  homeDirectory = createTemporaryDirectory(),
-  environment,
-}: ServerProcessOptions = {}) {
-  const [{ child, output, exitCode, kill }, tokenResult] = await Promise.all([
-    spawnCli([], { homeDirectory, environment }),
-    runCli(['token', 'create', '--name', 'Test device'], { homeDirectory, environment }),
-  ]);
+/** Starts the built server as its own process, and creates no token. It stops when the test ends. */
+export async function spawnServer(options: ServerProcessOptions) {
+  const { child, output, exitCode, kill } = await spawnCli([], options);
   const url = await new Promise<string>((resolve, reject) => {
     function resolveWhenListening() {
       const printedUrl = /listening on (\S+)\n/.exec(output.stdout)?.[1];
@@ -74,5 +68,17 @@ export async function startServerProcess({
     void exitCode.then((code) => reject(new Error(`The server exited with code ${code}: ${output.stderr}`)));
     resolveWhenListening();
   });
-  return { ...createApiClient(url, tokenResult.stdout.trim()), homeDirectory, pid: child.pid, output, kill };
+  return { url, pid: Number(child.pid), output, kill };
+}
+
+/** Starts the built server as its own process, with a client that holds a new token. */
+export async function startServerProcess({
+  homeDirectory = createTemporaryDirectory(),
+  environment,
+}: ServerProcessOptions = {}) {
+  const [server, tokenResult] = await Promise.all([
+    spawnServer({ homeDirectory, environment }),
+    runCli(['token', 'create', '--name', 'Test device'], { homeDirectory, environment }),
+  ]);
+  return { ...server, ...createApiClient(server.url, tokenResult.stdout.trim()), homeDirectory };
 }
