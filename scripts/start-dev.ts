@@ -8,6 +8,7 @@ import { RspackDevServer } from '@rspack/dev-server';
 
 import { createPreviewConfig } from '../apps/mobile/dev/preview/preview-config.mts';
 import { type PreviewServer, toPreviewServer } from '../apps/mobile/dev/preview/preview-controls';
+import { type MockRelay, startMockRelay } from '../apps/server/dev/mock-relay';
 import { startDevServers } from '../apps/server/dev/start-dev-servers';
 import { MOBILE_DIRECTORY, REACT_NATIVE_CLI } from './mobile-project';
 
@@ -17,7 +18,7 @@ const PHONE_BUNDLER_PORT = 8081;
 const MODEL_EVENT_DELAY_MS = 40;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
-async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevServer> {
+async function startPreviewServer(servers: PreviewServer[], relay: MockRelay): Promise<RspackDevServer> {
   const compiler = rspack({
     ...createPreviewConfig('development'),
     infrastructureLogging: { level: 'warn' },
@@ -36,6 +37,14 @@ async function startPreviewServer(servers: PreviewServer[]): Promise<RspackDevSe
           path: '/dev-servers.json',
           middleware: (_request: IncomingMessage, response: ServerResponse) =>
             void response.end(JSON.stringify(servers)),
+        },
+        {
+          path: '/dev-pushes.json',
+          middleware: (_request: IncomingMessage, response: ServerResponse) => {
+            response.end(JSON.stringify(relay.listPayloads()));
+            // Each push is delivered once.
+            relay.notifications.length = 0;
+          },
         },
       ],
     },
@@ -68,15 +77,20 @@ function printAddresses(previewServer: RspackDevServer, servers: PreviewServer[]
 // The listeners stay installed because npm forwards a second copy of the terminal's signal.
 const stopRequest = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
 
-const devServers = await startDevServers({ eventDelayMs: MODEL_EVENT_DELAY_MS });
+const relay = await startMockRelay();
+const devServers = await startDevServers({
+  eventDelayMs: MODEL_EVENT_DELAY_MS,
+  environment: { PENNANT_PUSH_RELAY_URL: relay.url, PENNANT_PUSH_RELAY_IS_OWN: 'true' },
+});
 const phoneBundler = startPhoneBundler();
 try {
   const servers = devServers.servers.map(toPreviewServer);
-  const previewServer = await startPreviewServer(servers);
+  const previewServer = await startPreviewServer(servers, relay);
   printAddresses(previewServer, servers);
   await stopRequest;
   await previewServer.stop();
 } finally {
   phoneBundler.kill();
   await devServers.close();
+  relay.close();
 }

@@ -111,5 +111,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bottomTab: { flex: 1, paddingTop: SPACING.sm + 2, paddingBottom: SPACING.xs },
   sidebarTab: { paddingVertical: SPACING.md, borderRadius: RADIUS.control },
   selected: { backgroundColor: colors.primaryMuted },
-  badge: { position: 'absolute', top: -6, left: 16, maxWidth: 36, fontFamily: FONTS.semiBold, fontSize: 11 },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 16,
+    maxWidth: 36,
+    fontFamily: FONTS.semiBold,
+    fontSize: 11,
+    lineHeight: 18,
+  },
 }));

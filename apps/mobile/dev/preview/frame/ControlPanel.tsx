@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { eraseAppStorage } from '../adapters/browser-storage';
 import { type DeviceName, DEVICES } from '../devices';
 import type { PreviewServer } from '../preview-controls';
+import { NotificationPanel } from './NotificationPanel';
 
 export type Device = (typeof DEVICES)[DeviceName];
 
@@ -45,6 +46,9 @@ export function ControlPanel({ servers, selectedDevice, onSelectDevice, getAppWi
       <button className="primary" onClick={() => getAppWindow()?.previewControls.connectServers(servers)}>
         Connect dev servers
       </button>
+
+      <h2>Lock screen</h2>
+      <NotificationPanel getAppWindow={getAppWindow} />
 
       <h2>Device</h2>
       <div className="row">

@@ -12,8 +12,8 @@ const ARGUMENTS = String.raw`${WORD}(?:\s+${WORD})*`;
  * the request, so the rules prefer that to a leak.
  */
 const MASKING_RULES = [
-  // The text that echo or printf writes to a file or a pipe.
-  String.raw`(?<prefix>\b(?:echo|printf)\s+)(?:"(?:\\.|[^"\\])*"|'[^']*'|\\.|[^"'\\;&|>])+?(?=\s*(?:&?>|\|(?!\|)))`,
+  // The text that echo or printf writes to a file or a pipe. After an ellipsis, either may follow.
+  String.raw`(?<prefix>\b(?:echo|printf)\s+).*[^\s>|&](?=\s*&?[>|\u2026])`,
   // Inline programs, sed's replacement text and prompts for another agent.
   String.raw`(?<prefix>\b(?:python[\d.]*|node|ruby|perl|php)\s+(?:-\w+\s+)*?(?:-\w*[cepr]|--eval)\s+)${WORD}`,
   String.raw`(?<prefix>\b(?:sed\s+(?:-\w*i\S*|--in-place\S*)|claude|codex)\s+)${ARGUMENTS}`,
@@ -30,7 +30,7 @@ const MASKING_RULES = [
   String.raw`(?<prefix>\b(?:htpasswd|vault\s+login|(?:secrets?|config|env|variables?)[\s:](?:set|put|add))\s+)${ARGUMENTS}`,
   // NAME=value, "name": "value", --name value and SQL's PASSWORD 'value'.
   String.raw`(?<prefix>${SECRET_NAME}[\w.-]*\\?["']?\s*[=:]\s*)${WORD}`,
-  String.raw`(?<prefix>(?:(?:${SECRET_NAME}|passin|passout)|\bidentified\s+by)\s+)(?!-)${WORD}`,
+  String.raw`(?<prefix>(?:${SECRET_NAME}|--[\w-]*?${SECRET_NAME}[\w-]*|-pass(?:in|out)|\bidentified\s+by)\s+)(?!-)${WORD}`,
   // Any other variable: its name does not tell whether its value is secret.
   String.raw`(?<prefix>(?<![^\s"';&|(])(?!(?:NODE_ENV|CI|DEBUG|PORT)=)[a-z_]\w*=)${WORD}`,
   // Tokens with a well-known prefix, and private keys.
