@@ -61,6 +61,7 @@ export const systemEventCodeSchema = z.enum([
   'spend_cap_reached',
   'model_changed', // detail: model name
   'context_compacted',
+  'conversation_restarted',
   'model_retrying', // detail: HTTP status
   'turn_interrupted',
   'session_stopped',

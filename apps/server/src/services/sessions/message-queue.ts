@@ -101,6 +101,20 @@ export class MessageQueue {
     );
   }
 
+  /** Makes the next delivery carry the deferred messages again, and the delivered ones if `includesDelivered`. */
+  repeatDelivery(sessionId: string, includesDelivered: boolean): void {
+    const states: MessageRow['state'][] = includesDelivered ? ['delivered', 'deferred'] : ['deferred'];
+    const messageIds = this.dependencies.database
+      .select({ id: queuedMessages.id })
+      .from(queuedMessages)
+      .where(and(eq(queuedMessages.sessionId, sessionId), inArray(queuedMessages.state, states)))
+      .orderBy(queuedMessages.position)
+      .all()
+      .map(({ id }) => id);
+    this.setState(messageIds.slice(0, -1), 'deferred');
+    this.setState(messageIds.slice(-1), 'recorded');
+  }
+
   private findRow(messageId: string): MessageRow | undefined {
     return this.dependencies.database
       .select()

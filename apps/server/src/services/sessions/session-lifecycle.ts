@@ -84,6 +84,22 @@ export class SessionLifecycle {
     }
   }
 
+  /**
+   * Moves the session to a new conversation. An agent that is killed at once has not saved its conversation,
+   * and agents delete old ones. Earlier messages are sent again only if that cannot repeat an action.
+   */
+  restartConversation(sessionId: string): void {
+    const { publisher, sessions, transcripts, messageQueue } = this.dependencies;
+    const hasActed = transcripts.hasToolCall(sessionId);
+    publisher.runTransaction(() => {
+      messageQueue.repeatDelivery(sessionId, !hasActed);
+      if (hasActed) {
+        transcripts.appendSystemEvent(sessionId, { code: 'conversation_restarted' });
+      }
+      sessions.updateSession(sessionId, { conversationId: null, contextUsedPct: 0 });
+    });
+  }
+
   expireRequests(sessionId: string): void {
     this.dependencies.permissions.expireRequests(sessionId);
     this.dependencies.questions.expireQuestions(sessionId);

@@ -13,6 +13,8 @@ const TEXT_BY_CODE: Record<SystemEventCode, (detail: string) => string> = {
   spend_cap_reached: () => 'The spend cap is reached. Every action now asks first.',
   model_changed: (modelName) => `Switched to ${modelName}.`,
   context_compacted: () => 'The conversation was compacted.',
+  conversation_restarted: () =>
+    'The agent no longer has this conversation, so it continues without the earlier messages.',
   model_retrying: (status) => `The model is unavailable (${status}). Retrying.`,
   turn_interrupted: () => 'Interrupted.',
   session_stopped: () => 'Stopped. Send a message to resume.',

@@ -39,6 +39,12 @@ function prepareStatements(database: Database) {
       .from(transcriptEvents)
       .where(isInSession)
       .prepare(),
+    selectFirstToolCall: database
+      .select({ seq })
+      .from(transcriptEvents)
+      .where(and(isInSession, eq(transcriptEvents.kind, 'tool_call')))
+      .limit(1)
+      .prepare(),
     selectText: database
       .select({ text: transcriptEvents.text, fullText })
       .from(transcriptEvents)
@@ -125,6 +131,10 @@ export class TranscriptStore {
 
   appendSystemEvent(sessionId: string, payload: SystemPayload): void {
     this.appendEvent(sessionId, createSystemEvent(payload));
+  }
+
+  hasToolCall(sessionId: string): boolean {
+    return this.statements.selectFirstToolCall.get({ sessionId }) !== undefined;
   }
 
   getLastSeq(sessionId: string): number {

@@ -1,6 +1,7 @@
 import type { QueuedMessage } from '@pennant/shared';
 
 import type { TurnOutcome } from '../../agents/agent-event';
+import { isMissingConversationError } from '../../agents/missing-conversation';
 import type { RepoCatalog } from '../../git/repo-catalog';
 import type { ChangeTracker } from '../../results/change-tracker';
 import type { StorageReserve } from '../../storage-reserve';
@@ -71,19 +72,40 @@ export class SessionRun {
     await this.acquireSlot();
     await storageReserve.allocate();
     await prepareWorktree(this.dependencies, this.sessionId, this.signal);
-    const connection = await AgentConnection.create(this.dependencies, this.sessionId, this.signal);
-    this.connection = connection;
-    await connection.startProcess();
+    let connection = await this.startAgent();
 
     while (!this.isEnding) {
       const outcome = await this.runTurn(connection);
       this.signal.throwIfAborted();
+      if (this.hasFailedToResume(connection, outcome)) {
+        lifecycle.restartConversation(this.sessionId);
+        await connection.close();
+        connection = await this.startAgent();
+        continue;
+      }
       if (outcome.status === 'failed') {
         return this.failRun(outcome);
       }
       lifecycle.endTurn(this.sessionId, outcome);
       await this.waitForNextTurn(connection);
     }
+  }
+
+  private async startAgent(): Promise<AgentConnection> {
+    const connection = await AgentConnection.create(this.dependencies, this.sessionId, this.signal);
+    this.connection = connection;
+    await connection.startProcess();
+    return connection;
+  }
+
+  private hasFailedToResume({ sink }: AgentConnection, outcome: TurnOutcome): boolean {
+    const isResume = this.dependencies.sessions.getRow(this.sessionId).conversationId !== null;
+    return (
+      isResume &&
+      !sink.hasConversation &&
+      outcome.status === 'failed' &&
+      isMissingConversationError(outcome.message)
+    );
   }
 
   private async acquireSlot(): Promise<void> {
