@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
 
 import { ApiError, type Attachment, type ImageMediaType, MAX_ATTACHMENT_BYTES } from '@pennant/shared';
-import { eq } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { attachments } from '../../db/schema/attachments';
+import { schedules } from '../../db/schema/schedules';
+import { queuedMessages } from '../../db/schema/sessions';
 
 const SIGNATURE_BYTE_COUNT = 12;
+/** A client can retry the request that uses an upload for this long. */
+const UNUSED_RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** Each pattern matches the hexadecimal form of the file's first bytes. */
 const IMAGE_SIGNATURES: { mediaType: ImageMediaType; pattern: RegExp }[] = [
@@ -50,8 +54,15 @@ export class AttachmentStore {
     }
     const attachment = { id: randomUUID(), mediaType: detectMediaType(content) };
     await mkdir(this.directory, { recursive: true });
-    await writeFile(this.getFilePath(attachment), content, { flush: true });
-    this.database.insert(attachments).values(attachment).run();
+    await this.deleteUnusedAttachments();
+    try {
+      await writeFile(this.getFilePath(attachment), content, { flush: true });
+      this.database.insert(attachments).values(attachment).run();
+    } catch (error) {
+      // A partial file would keep the disk full.
+      await rm(this.getFilePath(attachment), { force: true });
+      throw error;
+    }
     return attachment;
   }
 
@@ -76,6 +87,40 @@ export class AttachmentStore {
 
   getFilePath({ id, mediaType }: Attachment): string {
     return join(this.directory, `${id}.${mediaType.replace('image/', '')}`);
+  }
+
+  /** Deletes old uploads that no message or schedule refers to, and files whose row a crash prevented. */
+  private async deleteUnusedAttachments(): Promise<void> {
+    const fileNames = await readdir(this.directory);
+    const usedIds = this.listUsedIds();
+    for (const fileName of fileNames.filter((name) => !usedIds.has(parse(name).name))) {
+      const path = join(this.directory, fileName);
+      // A concurrent upload may have deleted the file.
+      const stats = await stat(path).catch(() => null);
+      if (stats && Date.now() - stats.mtimeMs > UNUSED_RETENTION_MS) {
+        this.database
+          .delete(attachments)
+          .where(eq(attachments.id, parse(fileName).name))
+          .run();
+        await rm(path, { force: true });
+      }
+    }
+  }
+
+  private listUsedIds(): Set<string> {
+    const messageRows = this.database
+      .select({ attachments: queuedMessages.attachments })
+      .from(queuedMessages)
+      .where(ne(queuedMessages.attachments, []))
+      .all();
+    const scheduleRows = this.database
+      .select({ launchOptions: schedules.launchOptions })
+      .from(schedules)
+      .all();
+    return new Set([
+      ...messageRows.flatMap((row) => row.attachments.map(({ id }) => id)),
+      ...scheduleRows.flatMap((row) => row.launchOptions.attachmentIds ?? []),
+    ]);
   }
 
   private findAttachment(attachmentId: string): Attachment | undefined {
