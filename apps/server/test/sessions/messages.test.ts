@@ -3,6 +3,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import { MAX_ATTACHMENT_BYTES } from '@pennant/shared';
 import { expect, test } from 'vitest';
 
+import { idempotentResponses } from '../../src/db/schema/idempotency';
 import { startFakeAgentServer } from './fake-agent-server';
 
 const PNG_CONTENT = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
@@ -133,4 +134,24 @@ test.each([
   });
 
   expect(body.error.code).toBe(expectedCode);
+});
+
+test('a shell command runs once when the server died before it stored the response', async () => {
+  const server = await startFakeAgentServer();
+  const { id, params } = await server.startIdleSession();
+  const request = { params, body: { command: 'true' }, headers: { 'idempotency-key': 'key' } };
+  await server.request('runShellCommand', request);
+  server.services.database.delete(idempotentResponses).run();
+
+  await server.request('runShellCommand', request);
+
+  expect((await server.listEvents(id)).filter(({ text }) => text === 'true')).toHaveLength(1);
+});
+
+test('a lone surrogate reaches the agent and the transcript as the same replacement character', async () => {
+  const server = await startFakeAgentServer();
+
+  const { id, run } = await server.startSession({ prompt: 'Cut \ud83d' });
+
+  expect([run.messageTexts[0], (await server.listEvents(id))[0].text]).toEqual(['Cut \ufffd', 'Cut \ufffd']);
 });
