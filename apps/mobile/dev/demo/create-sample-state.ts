@@ -51,7 +51,13 @@ export function createSampleState(sample: SampleMachine, clock: DemoClock): Demo
     repos,
     repoSettings: new Map(),
     policy: { ...sample.policy, pushAllowlist: [] },
-    allowRules: [],
+    allowRules: sample.allowedCommands.map((value, index) => ({
+      id: createId('rule'),
+      repo: repos[0]?.path ?? homeDirectory,
+      kind: 'command',
+      value,
+      createdAt: createTimestamp(-(index + 2) * DAY_MS),
+    })),
     schedules: [],
     notes: sample.notes.map(([project, title, body], index) => {
       return {

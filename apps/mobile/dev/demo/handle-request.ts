@@ -60,21 +60,27 @@ function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
   return result?.data;
 }
 
-function runHandler(server: DemoServer, fleet: DemoServer[], request: DemoRequest) {
+export function findEndpoint(method: string, path: string) {
   for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
-    const endpoint: Endpoint = ENDPOINTS[name];
-    const params = endpoint.method === request.method ? matchPath(endpoint.path, request.path) : null;
+    const params = ENDPOINTS[name].method === method ? matchPath(ENDPOINTS[name].path, path) : null;
     if (params) {
-      const query = parseInput(endpoint.query, request.query ?? {});
-      const body = parseInput(endpoint.body, request.body);
-      const data: unknown = Reflect.apply(HANDLERS[name], undefined, [
-        server,
-        { params, query, body, fleet },
-      ]);
-      return { status: SUCCESS_STATUS_BY_NAME[name] ?? (data === undefined ? 204 : 200), data };
+      return { name, params };
     }
   }
-  throw new ApiError('not_found', `${request.method} ${request.path} is not a route`);
+  return null;
+}
+
+function runHandler(server: DemoServer, fleet: DemoServer[], request: DemoRequest) {
+  const match = findEndpoint(request.method, request.path);
+  if (!match) {
+    throw new ApiError('not_found', `${request.method} ${request.path} is not a route`);
+  }
+  const { name, params } = match;
+  const endpoint: Endpoint = ENDPOINTS[name];
+  const query = parseInput(endpoint.query, request.query ?? {});
+  const body = parseInput(endpoint.body, request.body);
+  const data: unknown = Reflect.apply(HANDLERS[name], undefined, [server, { params, query, body, fleet }]);
+  return { status: SUCCESS_STATUS_BY_NAME[name] ?? (data === undefined ? 204 : 200), data };
 }
 
 /** Routes and validates a request by `ENDPOINTS`, as the real server does. */

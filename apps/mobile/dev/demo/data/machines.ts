@@ -17,6 +17,8 @@ export interface SampleMachine extends Pick<Machine, 'hostname' | 'os' | 'online
   notes: SampleNote[];
   /** Repeats daily in the first repository. */
   scheduledPrompt?: string;
+  /** Always allowed in the first repository. */
+  allowedCommands: string[];
 }
 
 export const SAMPLE_MACHINES: SampleMachine[] = [
@@ -31,6 +33,7 @@ export const SAMPLE_MACHINES: SampleMachine[] = [
     activityFactor: 1,
     sessions: STUDIO_SESSIONS,
     notes: STUDIO_NOTES,
+    allowedCommands: ['npx playwright install chromium', 'docker compose up --detach db'],
     scheduledPrompt: 'Run the full test suite, and fix any test that fails intermittently.',
   },
   {
@@ -44,6 +47,7 @@ export const SAMPLE_MACHINES: SampleMachine[] = [
     activityFactor: 0.6,
     sessions: RACK_SESSIONS,
     notes: RACK_NOTES,
+    allowedCommands: ['npm run db:seed'],
     scheduledPrompt: 'Update the dependencies that have a patch release, and run the tests.',
   },
   {
@@ -57,5 +61,6 @@ export const SAMPLE_MACHINES: SampleMachine[] = [
     activityFactor: 0.1,
     sessions: ATTIC_SESSIONS,
     notes: ATTIC_NOTES,
+    allowedCommands: [],
   },
 ];

@@ -13,7 +13,7 @@ const jobQueue: SampleSession = {
   repoName: 'billing-api',
   model: 'sonnet',
   prompt: 'Upgrade the job queue to version 5 and keep the retry behavior.',
-  ageMinutes: 14,
+  ageMinutes: 5,
   fields: { title: 'Upgrade the job queue', contextUsedPct: 27, spendUsd: 1.93 },
   pastSteps: [
     createReadStep('src/queue.ts', "export const queue = new Queue('billing', { retries: 5 });"),
@@ -32,6 +32,17 @@ const jobQueue: SampleSession = {
       text: 'What should happen to jobs that are already queued?',
       options: ['Finish them on the old worker', 'Move them to the new queue'],
     },
+    {
+      type: 'question',
+      text: 'Which jobs are safe to run twice?',
+      options: ['Invoices', 'Webhooks', 'Receipt emails'],
+      optionDescriptions: [
+        'Keyed by billing period',
+        'Receivers ignore a repeated id',
+        'A customer would get two',
+      ],
+      multiSelect: true,
+    },
     createEditStep('src/worker.ts', 21, [
       ' export async function startWorker() {',
       '+  await drainLegacyQueue();',
@@ -47,7 +58,7 @@ const paymentsRebase: SampleSession = {
   repoName: 'billing-api',
   model: 'gpt-5-codex',
   prompt: 'Rebase onto main, fix the conflicts and update the pull request.',
-  ageMinutes: 6,
+  ageMinutes: 7,
   fields: { title: 'Rebase the payments branch', branch: 'payments-v2', contextUsedPct: 34, spendUsd: 0.6 },
   pastSteps: [
     createShellStep('git rebase origin/main', {

@@ -1,6 +1,8 @@
 import {
   createEditStep,
+  createPlanStep,
   createReadStep,
+  createSearchStep,
   createShellStep,
   createTaskStep,
   createTestStep,
@@ -8,6 +10,7 @@ import {
   type ScriptStep,
 } from '../sessions/script';
 import type { SampleSession } from '../sessions/start-sample-session';
+import { REFUND_SESSION } from './refund-session';
 
 const DOC_SECTIONS = ['guides', 'reference', 'tutorials', 'recipes', 'changelog', 'blog'];
 
@@ -15,7 +18,7 @@ const checkoutRounding: SampleSession = {
   repoName: 'storefront',
   model: 'sonnet',
   prompt: 'Totals are off by a cent on multi-item carts. Find the cause, fix it and add tests.',
-  ageMinutes: 3,
+  ageMinutes: 9,
   fields: { title: 'Fix checkout rounding', contextUsedPct: 34 },
   pastSteps: [
     createReadStep(
@@ -59,6 +62,7 @@ const searchMigration: SampleSession = {
   autonomous: true,
   ageMinutes: 24,
   fields: { title: 'Migrate search to FTS5', contextUsedPct: 68 },
+  queuedFollowUp: 'When that is done, check that the branch is ready to merge.',
   pastSteps: [
     createReadStep('src/search/index.ts', "const index = await fetch('/search.json');"),
     createEditStep('src/search/schema.sql', 0, [
@@ -89,70 +93,37 @@ const searchMigration: SampleSession = {
   ],
 };
 
-const refundFlow: SampleSession = {
+const GIFT_CARD_PLAN = `## Gift cards at checkout
+
+1. Add a \`gift_cards\` table with a code and a balance.
+2. Apply the balance in \`getTotal\`, **after tax**.
+3. Send refunds back to the card first.
+
+Discount codes stay as they are.`;
+
+const giftCards: SampleSession = {
   repoName: 'storefront',
-  model: 'sonnet',
-  prompt: 'Add partial refunds to the order page, with tests. Record anything doubtful as a finding.',
-  autonomous: true,
-  ageMinutes: 190,
-  fields: {
-    title: 'Add partial refunds',
-    status: 'finished',
-    launchSource: 'schedule',
-    isUnread: true,
-    contextUsedPct: 39,
-    spendUsd: 0.85,
-  },
+  model: 'opus',
+  prompt: 'Let customers pay with a gift card. Plan it before you change anything.',
+  planMode: true,
+  ageMinutes: 3,
+  fields: { title: 'Add gift cards', contextUsedPct: 12 },
   pastSteps: [
-    createReadStep(
-      'src/refund.ts',
-      'export function refundOrder(order: Order) {\n  return gateway.refund(order.id);\n}',
-    ),
-    createReadStep('src/order.ts', 'export interface Order {\n  id: string;\n  total: Money;\n}'),
-    createEditStep('src/refund.ts', 12, [
-      '-export function refundOrder(order: Order) {',
-      '-  return gateway.refund(order.id);',
-      '+export function refundOrder(order: Order, amount = order.total) {',
-      '+  const remaining = order.total.minus(order.refunded);',
-      '+  if (amount.greaterThan(remaining)) {',
-      "+    throw new RangeError('amount exceeds the remaining total');",
-      '+  }',
-      '+  return gateway.refund(order.id, amount);',
-      ' }',
+    createSearchStep('discountCode', 'src/cart.ts\nsrc/checkout.ts'),
+    createReadStep('src/checkout.ts', 'const total = getTotal(cart);\nawait gateway.charge(total);'),
+    createTextStep('A gift card is a payment, not a discount, so it belongs after tax.'),
+  ],
+  liveSteps: [
+    createPlanStep(GIFT_CARD_PLAN),
+    createTaskStep('Adding the table'),
+    createEditStep('db/gift-cards.sql', 0, [
+      '+CREATE TABLE gift_cards (',
+      '+  code TEXT PRIMARY KEY,',
+      '+  balance_cents INTEGER NOT NULL',
+      '+);',
     ]),
-    createEditStep('src/order.ts', 3, [
-      ' export interface Order {',
-      '   id: string;',
-      '   total: Money;',
-      '+  refunded: Money;',
-      ' }',
-    ]),
-    createEditStep('test/refund.test.ts', 0, [
-      "+test('refunds part of an order', async () => {",
-      '+  await refundOrder(order, usd(5));',
-      '+  expect(gateway.refunds).toEqual([usd(5)]);',
-      '+});',
-      '+',
-      "+test('rejects more than the remaining total', () => {",
-      '+  expect(() => refundOrder(order, usd(500))).toThrow(RangeError);',
-      '+});',
-    ]),
-    createTestStep('npm test', 'Test Files  32 passed (32)\n     Tests  214 passed (214)'),
-    {
-      type: 'finding',
-      severity: 'warn',
-      text: 'Refunds still round each line on its own.',
-      file: 'src/refund.ts',
-    },
-    {
-      type: 'finding',
-      severity: 'info',
-      text: 'Yen has no minor unit, so its refunds are whole numbers.',
-      file: null,
-    },
-    createTextStep(
-      'Partial refunds work:\n\n- `refundOrder` takes an amount, and refuses more than what remains.\n- Orders keep a `refunded` total.\n- All **214 tests** pass.',
-    ),
+    createTestStep('npm test', 'Test Files  31 passed (31)\n     Tests  212 passed (212)'),
+    createTextStep('The table is in place. Shall I go on with the checkout form?'),
   ],
 };
 
@@ -176,4 +147,10 @@ const terminalSession: SampleSession = {
   ],
 };
 
-export const STUDIO_SESSIONS = [terminalSession, refundFlow, searchMigration, checkoutRounding];
+export const STUDIO_SESSIONS = [
+  terminalSession,
+  REFUND_SESSION,
+  searchMigration,
+  checkoutRounding,
+  giftCards,
+];

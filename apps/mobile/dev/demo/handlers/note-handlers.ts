@@ -4,16 +4,25 @@ import { type DemoNote, getById, removeById } from '../demo-state';
 import type { DemoHandlers } from './handler-types';
 
 const SNIPPET_LENGTH = 140;
+const LEAD_IN_LENGTH = 20;
 
 function listLinkedNotes(note: DemoNote, notes: DemoNote[]): DemoNote[] {
   const titleKeys = parseLinkTitleKeys(note.body);
   return notes.filter(({ title }) => titleKeys.includes(getTitleKey(title)));
 }
 
+/** Starts a few words before the first match, which two lines of a row would otherwise leave out. */
+function createSnippet(body: string, terms: string[]): string {
+  const plainText = body.replace(/```[^]*?```|\[\[|]]|`|^- /gm, '').replace(/\s+/g, ' ');
+  const matchIndex = plainText.toLowerCase().indexOf(terms[0] ?? '');
+  const start = plainText.lastIndexOf(' ', matchIndex - LEAD_IN_LENGTH) + 1;
+  const end = start + SNIPPET_LENGTH;
+  return `${start > 0 ? '…' : ''}${plainText.slice(start, end)}${end < plainText.length ? '…' : ''}`;
+}
+
 function createSearchResult(note: DemoNote, notes: DemoNote[], terms: string[]): NoteSearchResult {
   const { id, project, title, updatedAt } = note;
-  const plainText = note.body.replace(/```[^]*?```|\[\[|]]|`/g, '').replace(/\s+/g, ' ');
-  const snippet = plainText.length > SNIPPET_LENGTH ? `${plainText.slice(0, SNIPPET_LENGTH)}…` : plainText;
+  const snippet = createSnippet(note.body, terms);
   const highlights = terms
     .map((term) => {
       const start = snippet.toLowerCase().indexOf(term);

@@ -1,4 +1,10 @@
-import { evaluatePolicy, type PolicyInput, type QueuedMessage, type SessionStatus } from '@pennant/shared';
+import {
+  canCreateAllowRule,
+  evaluatePolicy,
+  type PolicyInput,
+  type QueuedMessage,
+  type SessionStatus,
+} from '@pennant/shared';
 
 import { createFollowUpScript } from '../data/launch-scripts';
 import { DemoRequests } from './demo-requests';
@@ -106,7 +112,12 @@ export class DemoAgent {
     const policyInput = this.getPolicyInput(step);
     const decision = evaluatePolicy(policyInput);
     if (decision.requiresApproval) {
-      if (!(await this.requests.requestPermission(step, toolCallId, policyInput, decision.approvalReason))) {
+      const isApproved = await this.requests.requestPermission(step, {
+        toolCallId,
+        approvalReason: decision.approvalReason,
+        canCreateAllowRule: step.toolKind === 'shell' && canCreateAllowRule(policyInput),
+      });
+      if (!isApproved) {
         const payload = { toolCallId, isError: true };
         session.appendEvent({
           kind: 'tool_result',

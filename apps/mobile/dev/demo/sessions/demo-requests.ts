@@ -1,12 +1,4 @@
-import {
-  ApiError,
-  type ApprovalReason,
-  canCreateAllowRule,
-  type DecisionRequest,
-  type PermissionRequest,
-  type PolicyInput,
-  type Question,
-} from '@pennant/shared';
+import { ApiError, type DecisionRequest, type PermissionRequest, type Question } from '@pennant/shared';
 
 import { createId, getById } from '../demo-state';
 import type { DemoSession } from './demo-session';
@@ -19,45 +11,45 @@ const ACTION_KIND_BY_TOOL_KIND: Partial<Record<ToolStep['toolKind'], PermissionR
   plan: 'plan',
 };
 
+type PermissionDetails = Pick<PermissionRequest, 'toolCallId' | 'approvalReason' | 'canCreateAllowRule'>;
+
 /** The permission requests and questions that a demo session waits on. */
 export class DemoRequests {
   private readonly resolvers = new Map<string, (isApproved: boolean) => void>();
 
   constructor(private readonly session: DemoSession) {}
 
-  /** Resolves with whether the user approved. Never resolves when the request expires. */
-  requestPermission(
-    step: ToolStep,
-    toolCallId: string,
-    policyInput: PolicyInput,
-    approvalReason: ApprovalReason,
-  ) {
+  addPermission(step: ToolStep, details: PermissionDetails): PermissionRequest {
     const permission: PermissionRequest = {
       ...this.createRequestFields('permission'),
-      toolCallId,
+      ...details,
       actionKind: ACTION_KIND_BY_TOOL_KIND[step.toolKind] ?? 'tool',
       action: step.action,
       category: step.category,
       detail: step.target,
       diffs: step.diff ? [step.diff] : [],
       isTruncated: false,
-      approvalReason,
-      canCreateAllowRule: step.toolKind === 'shell' && canCreateAllowRule(policyInput),
       unconfirmedDecision: null,
       decidedAt: null,
     };
     this.session.permissions.push(permission);
     this.session.state.eventHub.broadcast('permission', permission);
-    this.session.update({ status: 'waiting_permission' });
-    return new Promise<boolean>((resolve) => this.resolvers.set(permission.id, resolve));
+    return permission;
   }
 
-  askQuestion({ text, options, multiSelect = false }: QuestionStep): Promise<unknown> {
+  /** Resolves with whether the user approved. Never resolves when the request expires. */
+  requestPermission(step: ToolStep, details: PermissionDetails): Promise<boolean> {
+    const permission = this.addPermission(step, details);
+    this.session.update({ status: 'waiting_permission' });
+    return new Promise((resolve) => this.resolvers.set(permission.id, resolve));
+  }
+
+  askQuestion({ text, options, optionDescriptions, multiSelect = false }: QuestionStep): Promise<unknown> {
     const question: Question = {
       ...this.createRequestFields('question'),
       text,
       options,
-      optionDescriptions: options.map(() => ''),
+      optionDescriptions: optionDescriptions ?? options.map(() => ''),
       multiSelect,
       answer: null,
     };

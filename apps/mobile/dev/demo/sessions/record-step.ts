@@ -36,7 +36,7 @@ export function recordModelRequest(session: DemoSession): void {
 }
 
 /** Returns the call's `toolCallId`. */
-export function recordToolCall(session: DemoSession, step: ToolStep): string {
+export function recordToolCall(session: DemoSession, step: ToolStep, parentToolCallId?: string): string {
   const toolCallId = createId('call');
   session.appendEvent({
     kind: 'tool_call',
@@ -44,6 +44,7 @@ export function recordToolCall(session: DemoSession, step: ToolStep): string {
     text: step.target,
     payload: {
       toolCallId,
+      parentToolCallId,
       toolKind: step.toolKind,
       target: step.target.split('\n', 1).join('').replace(/^#+ /, ''),
       diffs: step.diff && [step.diff],
@@ -57,6 +58,10 @@ export function recordToolResult(
   step: ToolStep,
   { toolCallId, allowedBy }: Pick<ToolResultPayload, 'toolCallId' | 'allowedBy'>,
 ): void {
+  for (const nestedStep of step.nestedSteps ?? []) {
+    const nestedCallId = recordToolCall(session, nestedStep, toolCallId);
+    recordToolResult(session, nestedStep, { toolCallId: nestedCallId, allowedBy });
+  }
   const { exitCode, toolName } = step;
   const payload = { toolCallId, allowedBy, exitCode, isError: Boolean(exitCode) };
   session.appendEvent({ kind: 'tool_result', toolName, text: step.output, payload });

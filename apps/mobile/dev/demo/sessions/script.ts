@@ -13,12 +13,15 @@ export interface ToolStep {
   diff?: FileDiff;
   exitCode?: number;
   isTestRun?: boolean;
+  /** The calls of the subagent that this step starts. */
+  nestedSteps?: ToolStep[];
 }
 
 export interface QuestionStep {
   type: 'question';
   text: string;
   options: string[];
+  optionDescriptions?: string[];
   multiSelect?: boolean;
 }
 
@@ -112,4 +115,22 @@ export function createPlanStep(plan: string): ToolStep {
     output: 'The plan was approved.',
     durationMs: 300,
   };
+}
+
+export function createSearchStep(pattern: string, output: string): ToolStep {
+  return { ...createReadStep(pattern, output), toolName: 'Grep', toolKind: 'search' };
+}
+
+export function createSubagentStep(task: string, nestedSteps: ToolStep[], output: string): ToolStep {
+  return {
+    ...createReadStep(task, output),
+    toolName: 'Task',
+    toolKind: 'subagent',
+    durationMs: 31_000,
+    nestedSteps,
+  };
+}
+
+export function createNoteStep(title: string): ToolStep {
+  return { ...createReadStep(title, `Saved the note “${title}”.`), toolName: 'write_note', toolKind: 'note' };
 }
