@@ -9,10 +9,11 @@ export interface OpenAppOptions {
   isDemo?: boolean;
   device?: DeviceName;
   colorScheme?: 'light' | 'dark';
-  /** 2 approximates the system's 200% text size. Only the drawn text scales, not `fontScale`. */
+  /** 2 is the system's 200% text size. */
   textScale?: number;
   /** Pixels per point in a screenshot. */
   deviceScaleFactor?: number;
+  reducedMotion?: 'reduce';
   /** The link that launches the app. */
   deepLink?: string;
   onError?: (message: string) => void;
@@ -35,6 +36,7 @@ export async function openApp(browser: Browser, previewUrl: string, options: Ope
     viewport: { width: DEVICES[device].width, height: DEVICES[device].height },
     deviceScaleFactor: options.deviceScaleFactor,
     colorScheme,
+    reducedMotion: options.reducedMotion,
     isMobile: true,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -43,7 +45,7 @@ export async function openApp(browser: Browser, previewUrl: string, options: Ope
   const query = options.deepLink ? `?${new URLSearchParams({ deepLink: options.deepLink })}` : '';
   await page.goto(`${previewUrl}/app.html${query}`);
   if (options.textScale) {
-    await page.addStyleTag({ content: `body { text-size-adjust: ${options.textScale * 100}% }` });
+    await page.evaluate((scale) => window.previewControls.setFontScale(scale), options.textScale);
   }
 
   await page.evaluate(
