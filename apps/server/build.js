@@ -3,27 +3,15 @@ import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { BUNDLE_OPTIONS } from './bundle-options.js';
+
 const outputDirectory = join(import.meta.dirname, 'dist');
 
 const { outputFiles } = await build({
+  ...BUNDLE_OPTIONS,
   absWorkingDir: import.meta.dirname,
   entryPoints: ['src/cli.ts'],
   outdir: outputDirectory,
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20.19',
-  // Identifiers are kept for stack traces.
-  minifyWhitespace: true,
-  minifySyntax: true,
-  lineLimit: 200,
-  // These load binaries relative to their own files.
-  external: ['@anthropic-ai/claude-agent-sdk', '@lydell/node-pty', 'better-sqlite3'],
-  // Bundled CommonJS packages require Node's built-in modules.
-  banner: {
-    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
-  },
   write: false,
 });
 
