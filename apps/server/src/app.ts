@@ -16,6 +16,7 @@ import { createSocketServer } from './realtime/socket-server';
 import { createRoutes } from './routes/create-routes';
 import type { EventBus } from './services/event-bus';
 import { getOrCreateMachineId } from './services/machines/machine-id';
+import { StorageReserve } from './services/storage-reserve';
 
 /** Longer than the app's slowest poll, so that polls reuse their connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -61,7 +62,9 @@ export function createApp({
   ...adapters
 }: AppOptions): App {
   const lock = lockDataDirectory(config.dataDirectory);
-  const database = openDatabase(config.dataDirectory);
+  const database = new StorageReserve(config.dataDirectory).runCriticalWrite(() =>
+    openDatabase(config.dataDirectory),
+  );
   const eventBus: EventBus = new EventEmitter();
   // Every socket adds a listener.
   eventBus.setMaxListeners(0);

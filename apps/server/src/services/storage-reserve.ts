@@ -7,7 +7,7 @@ import { isStorageFullError } from '../errors';
 
 const RESERVE_BYTE_COUNT = 1024 * 1024;
 
-/** A file that is deleted when the disk is full, so that the server can still store why a session ended. */
+/** A file that is deleted when the disk is full, so that the server can still start, and store a failure. */
 export class StorageReserve {
   private readonly path: string;
 
@@ -30,15 +30,15 @@ export class StorageReserve {
   }
 
   /** Calls `write` a second time, in the reserved space, when the disk is full. It must be atomic. */
-  runCriticalWrite(write: () => void): void {
+  runCriticalWrite<Result>(write: () => Result): Result {
     try {
-      write();
+      return write();
     } catch (error) {
       if (!isStorageFullError(error)) {
         throw error;
       }
       rmSync(this.path, { force: true });
-      write();
+      return write();
     }
   }
 }
