@@ -1,26 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createApiClient } from './support/api-client';
+import { findFreePort } from './support/find-free-port';
 import { createTemporaryDirectory } from './support/temporary-directory';
 import { attachTerminal } from './support/terminal-client';
 import { startTestServer } from './support/test-server';
 
 const SETUP_PAGE = readFileSync(join(import.meta.dirname, '../../../docs/server-setup.md'), 'utf8');
 const DOCUMENTED_LOCATION_BLOCK = /```nginx\n([^`]+)```/.exec(SETUP_PAGE)[1];
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Returns a client that reaches a new server through nginx, under /agents/. */
 async function startProxiedServer() {
