@@ -3,11 +3,15 @@ import type { ActionCategory } from '@pennant/shared';
 const BLUE = '\x1b[34m';
 const GREEN = '\x1b[32m';
 const YELLOW = '\x1b[33m';
+const RED = '\x1b[31m';
 const RESET = '\x1b[0m';
 
 const OUTPUT_BY_COMMAND = new Map([
   ['ls', `README.md  ${BLUE}docs${RESET}  package.json  ${BLUE}src${RESET}  ${BLUE}test${RESET}`],
-  ['git status', 'On branch main\nnothing to commit, working tree clean'],
+  [
+    'git status',
+    `Changes not staged for commit:\n  ${RED}modified:   src/order.ts${RESET}\n  ${RED}modified:   src/refund.ts${RESET}`,
+  ],
   [
     'git log',
     `${YELLOW}b87a310${RESET} Round the order total once\n${YELLOW}4c1d9e2${RESET} Add the Money type\n${YELLOW}91f0c55${RESET} Hold stock during checkout`,

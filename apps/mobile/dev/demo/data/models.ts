@@ -41,10 +41,10 @@ export const SAMPLE_MODELS: SampleModel[] = [
     outputUsd: 5,
   },
   {
-    id: 'gpt-5-codex',
-    name: 'GPT-5 Codex',
+    id: 'gpt-5',
+    name: 'GPT-5',
     agentType: 'codex',
-    providerModelId: 'gpt-5-codex',
+    providerModelId: 'gpt-5',
     inputUsd: 1.25,
     outputUsd: 10,
   },
@@ -67,8 +67,8 @@ export const SAMPLE_SLASH_COMMANDS: SlashCommand[] = [
 
 export function createSampleRateLimits(): RateLimit[] {
   return [
-    { agentType: 'claude', windowMinutes: 5 * 60, usedPct: 38, resetsAt: createTimestamp(2 * HOUR_MS) },
-    { agentType: 'claude', windowMinutes: 7 * 24 * 60, usedPct: 61, resetsAt: createTimestamp(3 * DAY_MS) },
+    { agentType: 'claude', windowMinutes: 5 * 60, usedPct: 38, resetsAt: createTimestamp(2.3 * HOUR_MS) },
+    { agentType: 'claude', windowMinutes: 7 * 24 * 60, usedPct: 61, resetsAt: createTimestamp(3.5 * DAY_MS) },
     { agentType: 'codex', windowMinutes: 5 * 60, usedPct: 12, resetsAt: createTimestamp(4 * HOUR_MS) },
   ];
 }

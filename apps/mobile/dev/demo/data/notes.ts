@@ -4,7 +4,7 @@ export const STUDIO_NOTES: SampleNote[] = [
   [
     'storefront',
     'Money rounding',
-    'Do the rounding once, on the order total. Per-line sums drift by a cent.\n\n```ts\nsubtotal.times(1 + taxRate).toDecimalPlaces(2);\n```\n\nIt affects [[Tax by region]], [[Refund flow]] and [[Price format]].',
+    'Do the rounding once, on the order total. Per-line sums drift by a cent.\n\n```ts\nsubtotal\n  .times(1 + taxRate)\n  .toDecimalPlaces(2);\n```\n\nIt affects [[Tax by region]], [[Refund flow]] and [[Price format]].',
   ],
   [
     'storefront',

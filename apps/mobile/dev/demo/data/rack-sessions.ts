@@ -56,7 +56,7 @@ const jobQueue: SampleSession = {
 
 const paymentsRebase: SampleSession = {
   repoName: 'billing-api',
-  model: 'gpt-5-codex',
+  model: 'gpt-5',
   prompt: 'Rebase onto main, fix the conflicts and update the pull request.',
   ageMinutes: 7,
   fields: { title: 'Rebase the payments branch', branch: 'payments-v2', contextUsedPct: 34, spendUsd: 0.6 },
@@ -103,7 +103,7 @@ const requestRetries: SampleSession = {
 
 const dependencyAudit: SampleSession = {
   repoName: 'infra',
-  model: 'gpt-5-codex',
+  model: 'gpt-5',
   prompt: 'List the Terraform providers that are more than one major version behind.',
   autonomous: true,
   ageMinutes: 410,

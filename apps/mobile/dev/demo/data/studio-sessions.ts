@@ -61,7 +61,7 @@ const searchMigration: SampleSession = {
   prompt: 'Move the site search from the JSON index to SQLite FTS5. Keep prefix matching.',
   autonomous: true,
   ageMinutes: 24,
-  fields: { title: 'Migrate search to FTS5', contextUsedPct: 68 },
+  fields: { title: 'Migrate search to FTS5', contextUsedPct: 74, spendUsd: 1.7 },
   queuedFollowUp: 'When that is done, check that the branch is ready to merge.',
   pastSteps: [
     createReadStep('src/search/index.ts', "const index = await fetch('/search.json');"),

@@ -5,7 +5,7 @@ import { getModel, getModelPrice } from './models';
 
 const HISTORY_DAY_COUNT = 90;
 const WEEKEND_FACTOR = 0.25;
-const SHARE_BY_MODEL = { sonnet: 1, opus: 0.55, haiku: 0.45, 'gpt-5-codex': 0.3 };
+const SHARE_BY_MODEL = { sonnet: 1, opus: 0.55, haiku: 0.45, 'gpt-5': 0.3 };
 
 export function formatDay(time: moment.MomentInput): string {
   return moment(time).format('YYYY-MM-DD');

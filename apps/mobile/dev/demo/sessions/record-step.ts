@@ -15,23 +15,34 @@ const STEP_TOKENS: TokenCounts = {
 const CONTEXT_PCT_PER_STEP = 2;
 const MAX_CONTEXT_PCT = 94;
 
-/** Adds one model request to the session's spend and context, and to the server's usage. */
-export function recordModelRequest(session: DemoSession): void {
+function getRequestCostUsd({ state, fields }: DemoSession): number {
+  return calculateCostUsd(STEP_TOKENS, getModelPrice(state, fields.model));
+}
+
+/** Adds the tokens that cost `costUsd` to the server's usage. */
+export function recordUsage(session: DemoSession, costUsd: number): void {
   const { state, fields } = session;
-  const model = getModel(fields.model).providerModelId;
-  const costUsd = calculateCostUsd(STEP_TOKENS, getModelPrice(state, model));
-  const day = formatDay(session.getTimestamp());
+  const requestCount = costUsd / getRequestCostUsd(session) || 1;
   state.usageRecords.push({
-    ...STEP_TOKENS,
+    inputTokens: Math.round(STEP_TOKENS.inputTokens * requestCount),
+    outputTokens: Math.round(STEP_TOKENS.outputTokens * requestCount),
+    cacheReadTokens: Math.round(STEP_TOKENS.cacheReadTokens * requestCount),
+    cacheWriteTokens: Math.round(STEP_TOKENS.cacheWriteTokens * requestCount),
     machineId: state.machine.id,
     repo: fields.repo,
-    model,
-    day,
+    model: getModel(fields.model).providerModelId,
+    day: formatDay(session.getTimestamp()),
     costUsd,
   });
+}
+
+/** Adds one model request to the session's spend and context, and to the server's usage. */
+export function recordModelRequest(session: DemoSession): void {
+  const costUsd = getRequestCostUsd(session);
+  recordUsage(session, costUsd);
   session.update({
-    spendUsd: fields.spendUsd + costUsd,
-    contextUsedPct: Math.min(fields.contextUsedPct + CONTEXT_PCT_PER_STEP, MAX_CONTEXT_PCT),
+    spendUsd: session.fields.spendUsd + costUsd,
+    contextUsedPct: Math.min(session.fields.contextUsedPct + CONTEXT_PCT_PER_STEP, MAX_CONTEXT_PCT),
   });
 }
 

@@ -5,7 +5,13 @@ import { createId, type DemoState } from '../demo-state';
 import { createSession } from './create-session';
 import { DemoAgent } from './demo-agent';
 import type { SessionFields } from './demo-session';
-import { recordImmediateStep, recordModelRequest, recordToolCall, recordToolResult } from './record-step';
+import {
+  recordImmediateStep,
+  recordModelRequest,
+  recordToolCall,
+  recordToolResult,
+  recordUsage,
+} from './record-step';
 import type { QuestionStep, ScriptStep, ToolStep } from './script';
 
 const STEP_INTERVAL_MS = 9000;
@@ -55,6 +61,7 @@ export function startSampleSession(state: DemoState, sample: SampleSession): Dem
   );
   const agent = new DemoAgent(session);
 
+  if (sample.fields.spendUsd) recordUsage(session, sample.fields.spendUsd);
   sample.pastSteps.forEach((step) => recordPastStep(agent, step));
   if (sample.finalEvent) {
     session.appendSystemEvent(sample.finalEvent.message ?? sample.finalEvent.code, sample.finalEvent);
