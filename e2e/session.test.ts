@@ -95,7 +95,7 @@ test('runs an action once when the response to its approval is lost', async ({ o
   await getControl(page, 'button', 'Deny with a message').waitFor();
   await getControl(page, 'button', 'Approve').click();
 
-  await getVisibleText(page, /^Approved · /).waitFor();
+  await getControl(page, 'img', 'Approved by you').waitFor();
   const { worktree } = await client.waitForStatus(id, 'idle');
   expect(readFileSync(path.join(worktree, 'runs.txt'), 'utf8')).toBe('run\n');
 });

@@ -21,14 +21,14 @@ export interface Screenshot {
 
 const STEP_TIMEOUT_MS = 20_000;
 
-/** Ordered so that one setting changes at a time. */
+/** The size and the scheme never change together: react-native-web misses a scheme change during a resize. */
 const VARIANTS: Variant[] = [
   { name: '390-light', device: 'phone', colorScheme: 'light', fontScale: 1 },
   { name: '390-dark', device: 'phone', colorScheme: 'dark', fontScale: 1 },
+  { name: 'tablet-dark', device: 'tablet', colorScheme: 'dark', fontScale: 1 },
   { name: '320-dark', device: 'smallPhone', colorScheme: 'dark', fontScale: 1 },
   { name: '320-light', device: 'smallPhone', colorScheme: 'light', fontScale: 1 },
   { name: 'tablet-light', device: 'tablet', colorScheme: 'light', fontScale: 1 },
-  { name: 'tablet-dark', device: 'tablet', colorScheme: 'dark', fontScale: 1 },
   { name: '390-large-text', device: 'phone', colorScheme: 'light', fontScale: 2 },
 ];
 

@@ -38,6 +38,18 @@ export const scrollToStart: Step = async ({ page }) => {
   await page.mouse.wheel(0, -10_000);
 };
 
+/** The preview asks for the app lock's biometrics in a browser dialog, which is otherwise dismissed. */
+export const acceptNextDialog: Step = ({ page }) => page.once('dialog', (dialog) => void dialog.accept());
+
+export const attachScreenshot: Step = async ({ page }) => {
+  const buffer = await page.screenshot();
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    findControl(page, 'Attach images').click(),
+  ]);
+  await fileChooser.setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });
+};
+
 /** Presses each control in turn. A name matches the start of the control's accessible name. */
 export function press(...names: string[]): Step {
   return async ({ page }) => {

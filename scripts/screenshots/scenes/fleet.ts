@@ -40,6 +40,13 @@ export const FLEET_SCENES: Scenes = {
   ],
   ...createRequestScenes('search', 'searchSessions', [press('Search sessions')]),
 
-  terminal: [enterDemo, openTerminal, fill('Terminal input', 'git status'), pressKey('Enter')],
+  terminal: [
+    enterDemo,
+    openTerminal,
+    fill('Terminal input', 'git log'),
+    pressKey('Enter'),
+    fill('Terminal input', 'npm test'),
+    pressKey('Enter'),
+  ],
   'terminal-offline': [connectServers, openTerminal],
 };

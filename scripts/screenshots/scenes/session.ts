@@ -1,4 +1,5 @@
 import {
+  attachScreenshot,
   changeResponse,
   connectServers,
   createRequestScenes,
@@ -39,6 +40,11 @@ export const SESSION_SCENES: Scenes = {
   'session-starting': openDemoSession('Retry failed requests'),
   'session-failed': openDemoSession('Audit provider versions'),
   'session-from-terminal': openDemoSession('Layout shift'),
+  'session-attachment': [
+    ...finishedSession,
+    attachScreenshot,
+    fill('Follow-up', 'The total is cut off here.'),
+  ],
   'session-slash-commands': [...finishedSession, fill('Follow-up', '/')],
   'session-shell-confirm': [
     ...finishedSession,

@@ -1,4 +1,5 @@
 import {
+  acceptNextDialog,
   changeResponse,
   connectServers,
   createRequestScenes,
@@ -6,6 +7,7 @@ import {
   failRequests,
   fill,
   press,
+  restartApp,
   type Scenes,
   scrollToEnd,
 } from '../steps';
@@ -18,6 +20,7 @@ const openPrices = [openServer, press('Model prices')];
 export const SETTINGS_SCENES: Scenes = {
   settings: [enterDemo, press('Settings')],
   'settings-offline': [failRequests('rack', 'refused'), connectServers, press('Settings')],
+  'app-lock': [connectServers, acceptNextDialog, press('Settings', 'App lock'), restartApp],
 
   server: [enterDemo, openServer],
   'server-end': [connectServers, openServer, scrollToEnd],

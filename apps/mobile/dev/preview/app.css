@@ -42,6 +42,15 @@ textarea {
   outline: none;
 }
 
+/* On a phone, text shrinks in a row and breaks inside a word that is wider than its line. */
+:where([dir]) {
+  min-width: 0;
+}
+
+code {
+  overflow-wrap: anywhere;
+}
+
 /* A phone's multiline text field grows with its text. */
 textarea {
   field-sizing: content;

@@ -11,7 +11,7 @@ function getConflictingQuestion(error: Error | null): Question | undefined {
 }
 
 /** Answers one question. `outcome` is set only by what the server reports. */
-export function useQuestionAnswer(serverId: string, questionId: string, onAnswered: () => void) {
+export function useQuestionAnswer(serverId: string, questionId: string, onAnswered?: () => void) {
   const services = useAppServices();
   const { haptics } = services.platformAdapters;
   const [broadcastQuestion, setBroadcastQuestion] = useState<Question>();
@@ -20,7 +20,7 @@ export function useQuestionAnswer(serverId: string, questionId: string, onAnswer
     onSuccess: (question) => {
       services.sessionCache.applyQuestion(serverId, question);
       haptics.playFeedback('success');
-      onAnswered();
+      onAnswered?.();
     },
     onError: (error) => {
       const question = getConflictingQuestion(error);
@@ -48,6 +48,7 @@ export function useQuestionAnswer(serverId: string, questionId: string, onAnswer
 
   return {
     sendAnswer: (answer: string) => mutation.mutate({ params: { id: questionId }, body: { answer } }),
+    sentAnswer: mutation.variables?.body.answer,
     isSending: mutation.isPending,
     error: conflictingQuestion ? null : mutation.error,
     outcome:

@@ -29,7 +29,7 @@ test.each([
 });
 
 test('formats a time from a server whose clock is ahead as the past', () => {
-  expect(formatTimeAgo(Date.now() + 120_000)).toBe('a few seconds ago');
+  expect(formatTimeAgo(Date.now() + 120_000)).toBe('just now');
 });
 
 test('selects English plural forms without Intl.PluralRules, as on Hermes', () => {

@@ -28,10 +28,10 @@ export function formatTokenCount(tokenCount: number): string {
   return unit ? `${(tokenCount / unit.size).toFixed(1)}${unit.suffix}` : String(Math.round(tokenCount));
 }
 
-/** `3 hours ago`. A time ahead of this device's clock is treated as now. */
+/** `3 hours ago`, or `just now` for the last minute and for a time ahead of this device's clock. */
 export function formatTimeAgo(time: MomentInput): string {
   const now = moment();
-  return moment.min(moment(time), now).from(now);
+  return now.diff(time, 'minutes') < 1 ? i18n.t('justNow') : moment(time).from(now);
 }
 
 /** `Today at 9:00 AM`, `Tuesday at 9:00 AM` or `Mar 4, 2027 9:00 AM`. */

@@ -105,5 +105,5 @@ test('shows an opened note with its age after a cold start with the server off',
   await openNotesTab({ backend, platformAdapters });
   await pressControl('button', /Money rounding/);
 
-  expect(await screen.findByText(/This copy was saved a few seconds ago/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Last updated just now/)).toBeOnTheScreen();
 });

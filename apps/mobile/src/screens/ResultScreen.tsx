@@ -8,9 +8,9 @@ import { CompactHeader } from '../components/layout/CompactHeader';
 import { Screen } from '../components/layout/Screen';
 import { ResultFooter } from '../components/result/ResultFooter';
 import { ResultList } from '../components/result/ResultList';
-import { StaleDataBanner } from '../components/session/StaleDataBanner';
+import { LoadErrorState } from '../components/servers/LoadErrorState';
+import { StaleDataBanner } from '../components/servers/StaleDataBanner';
 import { Banner } from '../components/ui/Banner';
-import { ErrorState } from '../components/ui/ErrorState';
 import { Skeleton, SkeletonList } from '../components/ui/Skeleton';
 import { useServerQuery } from '../hooks/use-server-query';
 import { useServer } from '../hooks/use-servers';
@@ -18,8 +18,7 @@ import { useSession } from '../hooks/use-session';
 import { formatDuration, formatUsd } from '../locales/format';
 import { i18n } from '../locales/i18n';
 import type { RootStackParamList } from '../navigation/routes';
-import { getErrorMessage } from '../services/error-message';
-import { SPACING } from '../theme/metrics';
+import { SIZES, SPACING } from '../theme/metrics';
 
 function formatSubtitle({ title, startedAt, endedAt, updatedAt, spendUsd }: Session): string {
   const durationMs = Date.parse(endedAt ?? updatedAt) - Date.parse(startedAt);
@@ -51,6 +50,7 @@ export function ResultScreen({ route }: NativeStackScreenProps<RootStackParamLis
 
   return (
     <Screen
+      maxWidth={SIZES.wideContentWidth}
       header={<CompactHeader title={t('title')} subtitle={session && formatSubtitle(session)} />}
       footer={result && session && <ResultFooter serverId={serverId} session={session} result={result} />}
     >
@@ -74,7 +74,7 @@ export function ResultScreen({ route }: NativeStackScreenProps<RootStackParamLis
           }
         />
       )}
-      {!result && error && <ErrorState message={getErrorMessage(error)} {...retryProps} />}
+      {!result && error && <LoadErrorState serverId={serverId} error={error} {...retryProps} />}
       {!result && !error && (
         <View style={styles.skeleton}>
           <Skeleton height={108} />

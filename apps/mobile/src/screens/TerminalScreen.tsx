@@ -33,6 +33,7 @@ export function TerminalScreen({ route }: NativeStackScreenProps<RootStackParamL
 
   return (
     <Screen
+      maxWidth="100%"
       header={
         <CompactHeader
           title={t('title')}

@@ -39,6 +39,7 @@ export function UsageScreen() {
   );
   return (
     <ScrollScreen
+      isWide
       header={<LargeHeader title={t('title')} actions={periodPicker} />}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshUsage} />}
     >

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../services/error-message';
 import type { MachineEntry } from '../../services/machine-entries';
 import { showToast } from '../../stores/toast-store';
+import { Columns } from '../layout/Columns';
 import { CompactHeader } from '../layout/CompactHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Banner } from '../ui/Banner';
@@ -55,6 +56,7 @@ export function LaunchFormLayout(props: LaunchFormLayoutProps) {
 
   return (
     <ScrollScreen
+      isWide
       header={<CompactHeader title={title} subtitle={subtitle} />}
       footer={
         <>
@@ -68,32 +70,43 @@ export function LaunchFormLayout(props: LaunchFormLayoutProps) {
         </>
       }
     >
-      {serverField}
-      {isOffline && <OfflineServerNotice entry={entry} />}
-      {loadError && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(loadError)}
-          action={{ label: t('common:retry'), onPress: retryLoad }}
-        />
-      )}
-      <RepoField
-        form={form}
-        repos={reposQuery.data}
-        selectedRepo={selectedRepo}
-        serverName={entry.name}
-        isLoading={reposQuery.isLoading}
+      <Columns
+        start={
+          <>
+            {serverField}
+            {isOffline && <OfflineServerNotice entry={entry} />}
+            {loadError && (
+              <Banner
+                tone="danger"
+                message={getErrorMessage(loadError)}
+                action={{ label: t('common:retry'), onPress: retryLoad }}
+              />
+            )}
+            <RepoField
+              form={form}
+              repos={reposQuery.data}
+              selectedRepo={selectedRepo}
+              serverName={entry.name}
+              isLoading={reposQuery.isLoading}
+            />
+            {promptField}
+          </>
+        }
+        end={
+          <>
+            {' '}
+            <ModelField
+              form={form}
+              models={modelsQuery.data}
+              selectedModel={selectedModel}
+              serverName={entry.name}
+              isLoading={modelsQuery.isLoading}
+            />
+            <WorktreeFields form={form} serverId={entry.serverId} repo={selectedRepo} />
+            <RunOptionFields form={form} canStartNow={canStartNow} />
+          </>
+        }
       />
-      {promptField}
-      <ModelField
-        form={form}
-        models={modelsQuery.data}
-        selectedModel={selectedModel}
-        serverName={entry.name}
-        isLoading={modelsQuery.isLoading}
-      />
-      <WorktreeFields form={form} serverId={entry.serverId} repo={selectedRepo} />
-      <RunOptionFields form={form} canStartNow={canStartNow} />
     </ScrollScreen>
   );
 }

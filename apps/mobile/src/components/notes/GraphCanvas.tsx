@@ -96,6 +96,7 @@ export function GraphCanvas({ layout, colorByProject, selectedNode, onSelect }: 
               <GraphDrawing
                 layout={layout}
                 scale={viewport.scale}
+                canvasWidth={size.width}
                 selectedKey={selectedNode.key}
                 colorByProject={colorByProject}
               />
@@ -132,6 +133,6 @@ export function GraphCanvas({ layout, colorByProject, selectedNode, onSelect }: 
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, minHeight: 240, overflow: 'hidden' },
+  canvas: { flex: 1, minHeight: 300, overflow: 'hidden' },
   controls: { position: 'absolute', top: 0, right: 0 },
 });

@@ -10,6 +10,7 @@ interface GraphDrawingProps {
   layout: GraphLayout;
   /** Applies to positions only, so nodes and labels keep a readable size at any zoom. */
   scale: number;
+  canvasWidth: number;
   selectedKey: string | null;
   colorByProject: Map<string, string>;
 }
@@ -18,6 +19,7 @@ interface GraphDrawingProps {
 export const GraphDrawing = memo(function GraphDrawing({
   layout,
   scale,
+  canvasWidth,
   selectedKey,
   colorByProject,
 }: GraphDrawingProps) {
@@ -42,27 +44,35 @@ export const GraphDrawing = memo(function GraphDrawing({
           key={node.key}
           cx={node.x * scale}
           cy={node.y * scale}
-          r={getNodeRadius(node)}
+          r={getNodeRadius(node, scale)}
           fill={colorByProject.get(node.item.project)}
           stroke={node.key === selectedKey ? colors.text : colors.outline}
           strokeWidth={node.key === selectedKey ? 3 : 1.5}
         />
       ))}
-      {placeLabels(layout.nodes, scale, selectedKey).map(({ key, text, x, y, width, height }) => (
-        <Fragment key={key}>
-          <Rect x={x - width / 2} y={y - height / 2} width={width} height={height} fill={colors.background} />
-          <SvgText
-            x={x}
-            y={y + LABEL_FONT_SIZE / 3}
-            textAnchor="middle"
-            fontFamily={key === selectedKey ? FONTS.semiBold : FONTS.regular}
-            fontSize={LABEL_FONT_SIZE}
-            fill={colors.text}
-          >
-            {text}
-          </SvgText>
-        </Fragment>
-      ))}
+      {placeLabels(layout.nodes, scale, selectedKey, canvasWidth).map(
+        ({ key, text, x, y, width, height }) => (
+          <Fragment key={key}>
+            <Rect
+              x={x - width / 2}
+              y={y - height / 2}
+              width={width}
+              height={height}
+              fill={colors.background}
+            />
+            <SvgText
+              x={x}
+              y={y + LABEL_FONT_SIZE / 3}
+              textAnchor="middle"
+              fontFamily={key === selectedKey ? FONTS.semiBold : FONTS.regular}
+              fontSize={LABEL_FONT_SIZE}
+              fill={colors.text}
+            >
+              {text}
+            </SvgText>
+          </Fragment>
+        ),
+      )}
     </>
   );
 });

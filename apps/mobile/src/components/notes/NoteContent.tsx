@@ -44,7 +44,13 @@ export function NoteContent({ note, onOpenNote }: NoteContentProps) {
         >
           <ListGroup>
             {references.slice(0, MAX_LISTED_LINK_COUNT).map(({ id, title, project }) => (
-              <ListRow key={id} title={title} subtitle={project} hasChevron onPress={() => onOpenNote(id)} />
+              <ListRow
+                key={id}
+                title={title}
+                value={project === note.project ? undefined : project}
+                hasChevron
+                onPress={() => onOpenNote(id)}
+              />
             ))}
           </ListGroup>
         </Section>

@@ -15,10 +15,12 @@ import { NoteSummary } from './NoteSummary';
 interface NoteGraphProps {
   matches: NoteItem[];
   recentItems: NoteItem[];
+  /** The note that is open beside the graph. With it, one tap opens a node and no summary is shown. */
+  openedKey: string | undefined;
   onOpen: (item: NoteItem) => void;
 }
 
-export function NoteGraph({ matches, recentItems, onOpen }: NoteGraphProps) {
+export function NoteGraph({ matches, recentItems, openedKey, onOpen }: NoteGraphProps) {
   const { t } = useTranslation('notes');
   const { chartColors } = useTheme();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -30,13 +32,13 @@ export function NoteGraph({ matches, recentItems, onOpen }: NoteGraphProps) {
   }, [layout, chartColors]);
 
   const selectedNode =
-    layout.nodes.find(({ key }) => key === selectedKey) ??
+    layout.nodes.find(({ key }) => key === (openedKey ?? selectedKey)) ??
     layout.nodes.find(({ key }) => key === matches[0]?.key);
   if (!selectedNode) {
     return null;
   }
   const selectNode = (node: GraphNode) =>
-    node.key === selectedKey ? onOpen(node.item) : setSelectedKey(node.key);
+    openedKey !== undefined || node.key === selectedKey ? onOpen(node.item) : setSelectedKey(node.key);
 
   return (
     <ScrollView
@@ -67,9 +69,11 @@ export function NoteGraph({ matches, recentItems, onOpen }: NoteGraphProps) {
           {t('graph.limited', { count: layout.nodes.length })}
         </Text>
       )}
-      <ListGroup>
-        <NoteSummary item={selectedNode.item} onOpen={onOpen} />
-      </ListGroup>
+      {openedKey === undefined && (
+        <ListGroup>
+          <NoteSummary item={selectedNode.item} onOpen={onOpen} />
+        </ListGroup>
+      )}
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,7 @@ import { getErrorMessage } from '../../services/error-message';
 import { showToast } from '../../stores/toast-store';
 import { CompactHeader } from '../layout/CompactHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { Banner } from '../ui/Banner';
+import { StaleDataBanner } from '../servers/StaleDataBanner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -26,7 +25,7 @@ interface NoteViewProps extends NoteParams {
 
 export function NoteView({ serverId, noteId, onOpenNote, onClose }: NoteViewProps) {
   const { t } = useTranslation(['notes', 'common']);
-  const serverName = useServer(serverId)?.name;
+  const serverName = useServer(serverId)?.name ?? '';
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const { query, isMissing, deletion, deleteNote } = useNote(serverId, noteId, () => {
     showToast(t('note.deleted'), 'success');
@@ -58,10 +57,12 @@ export function NoteView({ serverId, noteId, onOpenNote, onClose }: NoteViewProp
     return (
       <>
         {query.error && (
-          <Banner
-            icon={Unplug}
-            message={t('note.offline', { server: serverName, time: formatTimeAgo(query.dataUpdatedAt) })}
-            action={{ label: t('common:retry'), onPress: retryQuery, isPending: query.isFetching }}
+          <StaleDataBanner
+            machineName={serverName}
+            error={query.error}
+            updatedAt={query.dataUpdatedAt}
+            isRetrying={query.isFetching}
+            onRetry={retryQuery}
           />
         )}
         <NoteContent note={note} onOpenNote={onOpenNote} />

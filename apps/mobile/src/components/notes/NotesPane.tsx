@@ -1,12 +1,8 @@
-import { MAX_NOTE_QUERY_LENGTH } from '@pennant/shared';
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDebouncedValue } from '../../hooks/use-debounced-value';
-import { type NoteItem, useNoteSearch } from '../../hooks/use-note-search';
-import { SPACING } from '../../theme/metrics';
+import type { NoteItem } from '../../hooks/use-note-search';
+import { SIZES, SPACING } from '../../theme/metrics';
 import { LargeHeader } from '../layout/LargeHeader';
 import { Screen } from '../layout/Screen';
 import { FanOutList } from '../servers/FanOutList';
@@ -17,23 +13,18 @@ import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NoteGraph } from './NoteGraph';
 import { NoteSummary } from './NoteSummary';
-
-const VIEW_MODES = ['list', 'graph'] as const;
+import { type NoteBrowser, VIEW_MODES } from './use-note-browser';
 
 interface NotesPaneProps {
+  browser: NoteBrowser;
+  /** The note that is open beside this pane. */
   selectedKey: string | undefined;
   onOpen: (item: NoteItem) => void;
 }
 
-export function NotesPane({ selectedKey, onOpen }: NotesPaneProps) {
+export function NotesPane({ browser, selectedKey, onOpen }: NotesPaneProps) {
   const { t } = useTranslation('notes');
-  const isFocused = useIsFocused();
-  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('list');
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim().slice(0, MAX_NOTE_QUERY_LENGTH));
-  // A tab stays mounted, so enabling the queries on focus is what refetches them on each visit.
-  const { query, items } = useNoteSearch(searchText, { enabled: isFocused });
-  const recentNotes = useNoteSearch('', { enabled: isFocused && viewMode === 'graph' });
+  const { viewMode, setViewMode, text, setText, isSearching, query, items, recentItems } = browser;
 
   const viewModePicker = (
     <SegmentedControl
@@ -44,22 +35,24 @@ export function NotesPane({ selectedKey, onOpen }: NotesPaneProps) {
       onChange={setViewMode}
     />
   );
-  const emptyState =
-    searchText === '' ? (
-      <EmptyState artwork="graph" title={t('empty.title')} message={t('empty.message')} />
-    ) : (
-      <EmptyState artwork="search" title={t('noMatch.title')} message={t('noMatch.message')} />
-    );
+  const emptyState = !isSearching ? (
+    <EmptyState artwork="graph" title={t('empty.title')} message={t('empty.message')} />
+  ) : (
+    <EmptyState artwork="search" title={t('noMatch.title')} message={t('noMatch.message')} />
+  );
 
   return (
-    <Screen header={<LargeHeader title={t('title')} actions={viewModePicker} />}>
+    <Screen
+      maxWidth={viewMode === 'graph' ? '100%' : SIZES.contentWidth}
+      header={<LargeHeader title={t('title')} actions={viewModePicker} />}
+    >
       <View style={styles.field}>
         <SearchField label={t('search')} value={text} onChangeText={setText} />
       </View>
       {viewMode === 'graph' && items.length > 0 ? (
         <>
           <UnreachableServersBanner results={query.results} onRetry={query.refetch} style={styles.banner} />
-          <NoteGraph matches={items} recentItems={recentNotes.items} onOpen={onOpen} />
+          <NoteGraph matches={items} recentItems={recentItems} openedKey={selectedKey} onOpen={onOpen} />
         </>
       ) : (
         <FanOutList

@@ -1,4 +1,5 @@
 import { getNodeRadius, type GraphNode, type Point } from './graph-layout';
+import { FIT_PADDING } from './graph-viewport';
 
 export const LABEL_FONT_SIZE = 12;
 const LABEL_HEIGHT = 16;
@@ -33,12 +34,26 @@ function doBoxesOverlap(left: Box, right: Box): boolean {
   );
 }
 
+/** What the canvas shows when it is centered on the graph, or the whole graph when that is wider. */
+function getLabelRange(nodes: GraphNode[], scale: number, canvasWidth: number) {
+  const positions = nodes.map(({ x }) => x * scale);
+  const [left, right] = [Math.min(...positions), Math.max(...positions)];
+  const margin = Math.max((canvasWidth - (right - left)) / 2, FIT_PADDING.x);
+  return { minX: left - margin, maxX: right + margin };
+}
+
 /** Labels the selected node, its neighbors, then the most linked, wherever the label covers nothing. */
-export function placeLabels(nodes: GraphNode[], scale: number, selectedKey: string | null): GraphLabel[] {
+export function placeLabels(
+  nodes: GraphNode[],
+  scale: number,
+  selectedKey: string | null,
+  canvasWidth: number,
+): GraphLabel[] {
+  const { minX, maxX } = getLabelRange(nodes, scale, canvasWidth);
   const getPriority = (node: GraphNode) =>
     node.key === selectedKey ? 2 : Number(node.neighborKeys.has(selectedKey ?? ''));
   const occupiedBoxes: Box[] = nodes.map((node) => {
-    const diameter = getNodeRadius(node) * 2;
+    const diameter = getNodeRadius(node, scale) * 2;
     return { x: node.x * scale, y: node.y * scale, width: diameter, height: diameter };
   });
   const labels: GraphLabel[] = [];
@@ -54,12 +69,12 @@ export function placeLabels(nodes: GraphNode[], scale: number, selectedKey: stri
         sum + (character >= FIRST_WIDE_CHARACTER ? LABEL_FONT_SIZE : NARROW_CHARACTER_WIDTH),
       4,
     );
-    const distanceX = getNodeRadius(node) + width / 2 + LABEL_GAP;
-    const distanceY = getNodeRadius(node) + LABEL_HEIGHT / 2 + LABEL_GAP;
+    const distanceX = getNodeRadius(node, scale) + width / 2 + LABEL_GAP;
+    const distanceY = getNodeRadius(node, scale) + LABEL_HEIGHT / 2 + LABEL_GAP;
     const candidates = LABEL_DIRECTIONS.map((direction) => ({
       key: node.key,
       text: characters.join(''),
-      x: node.x * scale + direction.x * distanceX,
+      x: Math.max(minX + width / 2, Math.min(node.x * scale + direction.x * distanceX, maxX - width / 2)),
       y: node.y * scale + direction.y * distanceY,
       width,
       height: LABEL_HEIGHT,

@@ -39,13 +39,13 @@ test('draws a mutual link as one edge', () => {
 test('places more labels as the graph is zoomed in', () => {
   const { nodes } = createGraphLayout(createChain(40));
 
-  expect(placeLabels(nodes, 0.3, null).length).toBeLessThan(placeLabels(nodes, 3, null).length);
+  expect(placeLabels(nodes, 0.3, null, 390).length).toBeLessThan(placeLabels(nodes, 3, null, 390).length);
 });
 
 test('labels the selected node however crowded the graph is', () => {
   const { nodes } = createGraphLayout(createChain(40));
 
-  expect(placeLabels(nodes, 0.05, 'studio/20').map(({ text }) => text)).toContain('Note 20');
+  expect(placeLabels(nodes, 0.05, 'studio/20', 390).map(({ text }) => text)).toContain('Note 20');
 });
 
 test('finds the same node under the focus of a zoom', () => {
@@ -54,4 +54,16 @@ test('finds the same node under the focus of a zoom', () => {
   const focus = { x: nodes[3].x * viewport.scale + viewport.x, y: nodes[3].y * viewport.scale + viewport.y };
 
   expect(findTappedNode(nodes, zoomViewport(viewport, 2.5, focus), focus)).toBe(nodes[3]);
+});
+
+test('keeps every label inside the canvas when the whole graph is shown', () => {
+  const { nodes } = createGraphLayout(createChain(20));
+  const viewport = fitViewport(nodes, { width: 288, height: 600 });
+
+  const edges = placeLabels(nodes, viewport.scale, null, 288).flatMap(({ x, width }) => [
+    x - width / 2,
+    x + width / 2,
+  ]);
+
+  expect(edges.map((x) => Math.round(x + viewport.x)).filter((x) => x < 0 || x > 288)).toEqual([]);
 });

@@ -8,6 +8,7 @@ const LINK_DISTANCE = 70;
 const COLLISION_RADIUS = 30;
 const MIN_NODE_RADIUS = 5;
 const MAX_NODE_RADIUS = 13;
+const MIN_SIZE_FACTOR = 0.6;
 
 export interface Point {
   x: number;
@@ -42,8 +43,10 @@ export function selectGraphItems(matches: NoteItem[], recentItems: NoteItem[]): 
   return [...matches, ...neighbors];
 }
 
-export function getNodeRadius(node: GraphNode): number {
-  return Math.min(MIN_NODE_RADIUS + node.neighborKeys.size * 1.3, MAX_NODE_RADIUS);
+/** Nodes shrink a little when zoomed out, so that the links between them stay visible. */
+export function getNodeRadius(node: GraphNode, scale: number): number {
+  const sizeFactor = Math.max(MIN_SIZE_FACTOR, Math.min(Math.sqrt(scale), 1));
+  return Math.min(MIN_NODE_RADIUS + node.neighborKeys.size * 1.3, MAX_NODE_RADIUS) * sizeFactor;
 }
 
 /** Starts the nodes on a circle in depth-first order, so that unrelated clusters do not settle entangled. */

@@ -1,6 +1,6 @@
 import type { GraphNode, Point } from './graph-layout';
 
-const FIT_PADDING = { x: 44, y: 32 };
+export const FIT_PADDING = { x: 36, y: 28 };
 const MAX_FIT_SCALE = 1.4;
 const MIN_SCALE = 0.15;
 const MAX_SCALE = 4;

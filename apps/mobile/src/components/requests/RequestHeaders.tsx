@@ -5,7 +5,8 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTimeAgo } from '../../locales/format';
+import { useElapsedTimeMs } from '../../hooks/use-elapsed-time';
+import { formatDuration } from '../../locales/format';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
@@ -113,12 +114,13 @@ interface SummaryHeaderProps {
 export function SummaryRequestHeader({ request, position, reason, reasonColor, onOpen }: SummaryHeaderProps) {
   const { t } = useTranslation('requests');
   const { title } = request.session;
+  const ageMs = useElapsedTimeMs(request.createdAt);
   return (
     <>
       <LabelRow
         label={t('needsYou')}
         color="text"
-        trailingText={`${request.machineName} · ${formatTimeAgo(request.createdAt)}`}
+        trailingText={`${request.machineName} · ${formatDuration(ageMs)}`}
         position={position}
       />
       <Touchable
@@ -157,8 +159,8 @@ const styles = StyleSheet.create({
   openButton: {
     alignContent: 'center',
     minHeight: SIZES.touchTarget,
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.sm,
+    marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   title: { flex: 1 },

@@ -86,7 +86,12 @@ export function ResultSummary({ result }: { result: RunResult }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   totals: { flex: 1, gap: 2 },
-  grade: { alignItems: 'center', borderRadius: RADIUS.control, paddingHorizontal: SPACING.xs },
+  grade: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADIUS.control,
+    paddingHorizontal: SPACING.xs,
+  },
   gradeCircle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,7 @@ import type { ServerResult } from '../../hooks/use-fan-out-query';
 import { usePendingAction } from '../../hooks/use-pending-action';
 import { getErrorMessage } from '../../services/error-message';
 import { SPACING } from '../../theme/metrics';
+import { useHeaderDivider } from '../layout/use-header-divider';
 import { ErrorState } from '../ui/ErrorState';
 import { SkeletonList } from '../ui/Skeleton';
 import { UnreachableServersBanner } from './UnreachableServersBanner';
@@ -28,6 +29,7 @@ export function FanOutList<Item extends { key: string }>({
   const { results, refetch } = query;
   const insets = useSafeAreaInsets();
   const [isRefreshing, refreshList] = usePendingAction(refetch);
+  const { headerDivider, handleScroll } = useHeaderDivider();
 
   if (items.length === 0 && results.length > 0 && results.every(({ error }) => error !== null)) {
     return (
@@ -48,18 +50,22 @@ export function FanOutList<Item extends { key: string }>({
     );
   }
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.xl }}
-      ListHeaderComponent={banner}
-    />
+    <>
+      {headerDivider}
+      <FlashList
+        onScroll={handleScroll}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.xl }}
+        ListHeaderComponent={banner}
+      />
+    </>
   );
 }
 

@@ -77,5 +77,5 @@ export const SessionFilterBar = memo(function SessionFilterBar({
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.xs },
-  chips: { gap: 6, paddingHorizontal: SPACING.lg },
+  chips: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

@@ -8,6 +8,7 @@ import { usePendingAction } from '../../hooks/use-pending-action';
 import type { RootStackParamList } from '../../navigation/routes';
 import { getMachineKey, type MachineEntry } from '../../services/machine-entries';
 import { SPACING } from '../../theme/metrics';
+import { useHeaderDivider } from '../layout/use-header-divider';
 import { listPendingRequests } from '../requests/pending-requests';
 import { RequestStack } from '../requests/RequestStack';
 import { Button } from '../ui/Button';
@@ -51,7 +52,12 @@ export function SessionList({
     () => createSessionListItems(entries, filter, expandedMachineKeys),
     [entries, filter, expandedMachineKeys],
   );
-  const requests = useMemo(() => listFleetRequests(entries), [entries]);
+  // The session beside the list shows its own requests.
+  const requests = useMemo(
+    () => listFleetRequests(entries).filter(({ session }) => session.id !== selectedSessionId),
+    [entries, selectedSessionId],
+  );
+  const { headerDivider, handleScroll } = useHeaderDivider();
   const isEmpty = items.every(
     ({ type, entry }) => type === 'empty' || (type === 'machine' && entry.status === 'online'),
   );
@@ -106,30 +112,34 @@ export function SessionList({
   }
 
   return (
-    <FlashList
-      data={isEmpty ? [] : items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // Anchoring would keep a new request or session above the top edge, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refreshServers}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          <View style={styles.scrollingHeader}>{scrollingHeader}</View>
-          <RequestStack
-            requests={requests}
-            style={styles.requests}
-            onOpenRequest={({ serverId, session, id }) =>
-              onOpenSession({ serverId, sessionId: session.id, requestId: id })
-            }
-          />
-        </>
-      }
-      ListEmptyComponent={emptyState}
-    />
+    <>
+      {headerDivider}
+      <FlashList
+        onScroll={handleScroll}
+        data={isEmpty ? [] : items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        // Anchoring would keep a new request or session above the top edge, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={refreshServers}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <View style={styles.scrollingHeader}>{scrollingHeader}</View>
+            <RequestStack
+              requests={requests}
+              style={styles.requests}
+              onOpenRequest={({ serverId, session, id }) =>
+                onOpenSession({ serverId, sessionId: session.id, requestId: id })
+              }
+            />
+          </>
+        }
+        ListEmptyComponent={emptyState}
+      />
+    </>
   );
 }
 

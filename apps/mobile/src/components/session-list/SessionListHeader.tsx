@@ -12,17 +12,20 @@ import { IconButton } from '../ui/IconButton';
 interface SessionListHeaderProps {
   /** Null hides the summary, when there is no session to count. */
   counts: { waitingCount: number; runningCount: number } | null;
+  /** True when no machine is online. */
+  isOffline: boolean;
   /** False while the empty state offers the same action. */
   hasLaunchButton: boolean;
   onLaunch: () => void;
 }
 
-export function SessionListHeader({ counts, hasLaunchButton, onLaunch }: SessionListHeaderProps) {
+export function SessionListHeader({ counts, isOffline, hasLaunchButton, onLaunch }: SessionListHeaderProps) {
   const { t } = useTranslation('sessionList');
   const navigation = useNavigation();
   const costUsd = useTodayCostUsd();
 
   function getSummary(): string | undefined {
+    if (isOffline) return t('summaryOffline');
     if (!counts) return undefined;
     return costUsd === null
       ? t('summary', counts)

@@ -5,9 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsLargeText } from '../../hooks/use-is-large-text';
-import { useMachineEntries } from '../../hooks/use-machine-entries';
 import type { RootStackParamList } from '../../navigation/routes';
-import { getMachineKey } from '../../services/machine-entries';
+import { getMachineKey, type MachineEntry } from '../../services/machine-entries';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,15 +16,15 @@ import { SessionList } from './SessionList';
 import { SessionListHeader } from './SessionListHeader';
 
 interface SessionListPaneProps {
+  entries: MachineEntry[];
   selectedSessionId: string | undefined;
   onOpenSession: (params: RootStackParamList['Session']) => void;
 }
 
-export function SessionListPane({ selectedSessionId, onOpenSession }: SessionListPaneProps) {
+export function SessionListPane({ entries, selectedSessionId, onOpenSession }: SessionListPaneProps) {
   const { t } = useTranslation('sessionList');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const entries = useMachineEntries();
   const [chosenFilter, setFilter] = useState(DEFAULT_SESSION_FILTER);
 
   const hasSessions = entries.some(({ sessions }) => sessions.length > 0);
@@ -72,6 +71,7 @@ export function SessionListPane({ selectedSessionId, onOpenSession }: SessionLis
     <>
       <SessionListHeader
         counts={hasSessions ? { waitingCount, runningCount } : null}
+        isOffline={entries.every(({ status }) => status === 'offline')}
         hasLaunchButton={!isFleetEmpty}
         onLaunch={openLaunch}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { i18n } from '../../locales/i18n';
 import type { SessionParams } from '../../navigation/routes';
 import { getBaseName } from '../../services/path-name';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -27,6 +28,17 @@ interface SessionRowProps {
   onOpen: (params: SessionParams) => void;
 }
 
+function describeActivity(session: Session): string | null {
+  const [permission] = session.pendingPermissions;
+  if (session.isWaitingForCapacity) return i18n.t('sessionList:row.waitingForCapacity');
+  if (permission?.actionKind === 'plan') return i18n.t('sessionList:row.hasPlan');
+  if (permission) {
+    const action = permission.action.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+    return i18n.t('sessionList:row.wantsTo', { action });
+  }
+  return session.pendingQuestions[0]?.text ?? session.currentTask;
+}
+
 export const SessionRow = memo(function SessionRow(props: SessionRowProps) {
   const { serverId, session, isFirst, isLast, machineName, isOffline, isSelected, onOpen } = props;
   const { t } = useTranslation(['sessionList', 'common']);
@@ -35,9 +47,7 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps) {
 
   const isArchived = session.archivedAt !== null;
   const statusLabel = isArchived ? t('row.archived') : t(`common:status.${session.status}`);
-  const activity = session.isWaitingForCapacity
-    ? t('row.waitingForCapacity')
-    : (session.pendingPermissions[0]?.action ?? session.pendingQuestions[0]?.text ?? session.currentTask);
+  const activity = describeActivity(session);
   const details = [
     machineName,
     session.launchSource === 'external' && t('row.fromTerminal'),

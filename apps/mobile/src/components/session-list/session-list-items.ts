@@ -36,6 +36,14 @@ export function countOnlineSessions(entries: MachineEntry[], status: StatusFilte
   return listOnlineSessions(entries).filter((session) => FILTER_BY_STATUS[session.status] === status).length;
 }
 
+export function findRunningSession(entries: MachineEntry[]) {
+  return entries
+    .filter(({ status }) => status === 'online')
+    .flatMap(({ serverId, sessions }) =>
+      sessions.filter(({ status }) => status === 'running').map(({ id }) => ({ serverId, sessionId: id })),
+    )[0];
+}
+
 /** Waiting, then running, then done. The times that it uses do not change while an agent works. */
 function sortSessions(sessions: Session[]): Session[] {
   return sessions

@@ -3,7 +3,8 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useServerQuery } from '../../hooks/use-server-query';
-import { formatDateTime, formatDuration } from '../../locales/format';
+import { formatDuration } from '../../locales/format';
+import { ContextBar } from '../ui/ContextBar';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
@@ -25,8 +26,12 @@ export function RateLimitList({ serverId, agentType }: { serverId: string; agent
                   duration: formatDuration(moment.duration(windowMinutes, 'minutes').asMilliseconds()),
                 })
           }
-          subtitle={resetsAt === null ? undefined : t('rateLimit.resets', { time: formatDateTime(resetsAt) })}
-          value={t('rateLimit.used', { percent: Math.round(usedPct) })}
+          subtitle={
+            resetsAt === null
+              ? undefined
+              : t('rateLimit.resets', { duration: formatDuration(moment(resetsAt).diff(moment())) })
+          }
+          value={<ContextBar percent={usedPct} label={t('rateLimit.used')} />}
         />
       ))}
     </ListGroup>

@@ -76,7 +76,13 @@ export function SessionMenu({ serverId, session, machineName, onArchived }: Sess
   return (
     <>
       <IconButton icon={Ellipsis} label={t('menu.open')} onPress={() => setOpenSheet('menu')} />
-      <MenuSheet isOpen={openSheet === 'menu'} onClose={closeSheet} title={session.title} items={items}>
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={session.title}
+        items={items}
+        footer={<RateLimitList serverId={serverId} agentType={session.agentType} />}
+      >
         {session.archivedAt === null && (
           <Section error={gateUpdate.error ? getErrorMessage(gateUpdate.error) : undefined}>
             <ListGroup>
@@ -91,7 +97,6 @@ export function SessionMenu({ serverId, session, machineName, onArchived }: Sess
             </ListGroup>
           </Section>
         )}
-        <RateLimitList serverId={serverId} agentType={session.agentType} />
       </MenuSheet>
       <TextPromptSheet
         isOpen={openSheet === 'rename'}

@@ -1,31 +1,29 @@
 import type { Session } from '@pennant/shared';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatUsd } from '../../locales/format';
-import { SIZES, SPACING } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/metrics';
 import { ContextBar } from '../ui/ContextBar';
 import { SessionStatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
-const MIN_WIDTH_FOR_CONTEXT_LABEL = 380;
-const MAX_DETAILS_LENGTH_FOR_CONTEXT_LABEL = 20;
+/** Estimates, in points: a character of the details, and everything else in the bar with the label shown. */
+const CHARACTER_WIDTH = 5.9;
+const FIXED_CONTENT_WIDTH = 252;
 
 export function SessionStatusBar({ session }: { session: Session }) {
   const { t } = useTranslation('session');
-  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const details = [
-    t('spend', { modelName: session.modelName, spend: formatUsd(session.spendUsd) }),
+    session.modelName,
+    t('spend', { spend: formatUsd(session.spendUsd) }),
     session.gateEnabled && t('gateOn'),
     session.launchSource === 'external' && t('fromTerminal'),
   ]
     .filter(Boolean)
     .join(' · ');
-  const hasContextLabel =
-    details.length <= MAX_DETAILS_LENGTH_FOR_CONTEXT_LABEL &&
-    width / fontScale >= MIN_WIDTH_FOR_CONTEXT_LABEL;
+  const hasContextLabel = FIXED_CONTENT_WIDTH + details.length * CHARACTER_WIDTH <= width / fontScale;
 
   return (
     <View style={styles.bar}>
@@ -43,16 +41,14 @@ export function SessionStatusBar({ session }: { session: Session }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: 6,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
-    borderBottomWidth: SIZES.hairline,
-    borderBottomColor: colors.divider,
   },
   details: { flexGrow: 1, flexBasis: 100 },
-}));
+});

@@ -1,27 +1,27 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useServerMutation } from '../../hooks/use-server-mutation';
 import { useServer } from '../../hooks/use-servers';
 import { useSession } from '../../hooks/use-session';
 import { useTranscript } from '../../hooks/use-transcript';
-import { getErrorMessage } from '../../services/error-message';
 import { getBaseName } from '../../services/path-name';
 import { SIZES, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
 import { Composer } from '../composer/Composer';
 import { CompactHeader } from '../layout/CompactHeader';
 import { Screen } from '../layout/Screen';
+import { LoadErrorState } from '../servers/LoadErrorState';
+import { StaleDataBanner } from '../servers/StaleDataBanner';
 import { TranscriptList, type TranscriptListHandle } from '../transcript/TranscriptList';
 import { TranscriptSkeleton } from '../transcript/TranscriptSkeleton';
-import { ErrorState } from '../ui/ErrorState';
 import { RequestArea } from './RequestArea';
 import { SessionMenu } from './SessionMenu';
 import { SessionStatusBar } from './SessionStatusBar';
 import { SpendCapBanner } from './SpendCapBanner';
-import { StaleDataBanner } from './StaleDataBanner';
 
 interface SessionViewProps {
   serverId: string;
@@ -44,6 +44,7 @@ function useMarkSessionRead(serverId: string, sessionId: string, isUnread: boole
 
 export function SessionView({ serverId, sessionId, requestId, onClose }: SessionViewProps) {
   const { t } = useTranslation('session');
+  const styles = useStyles();
   const navigation = useNavigation();
   const machineName = useServer(serverId)?.name ?? '';
   const { session, error: sessionError, refetch: refetchSession } = useSession(serverId, sessionId);
@@ -58,7 +59,12 @@ export function SessionView({ serverId, sessionId, requestId, onClose }: Session
     void transcript.refetch();
   }
   const loadingState = error ? (
-    <ErrorState message={getErrorMessage(error)} onRetry={retryLoading} isRetrying={transcript.isFetching} />
+    <LoadErrorState
+      serverId={serverId}
+      error={error}
+      onRetry={retryLoading}
+      isRetrying={transcript.isFetching}
+    />
   ) : (
     <TranscriptSkeleton />
   );
@@ -80,48 +86,45 @@ export function SessionView({ serverId, sessionId, requestId, onClose }: Session
             actions={<SessionMenu {...sessionProps} onArchived={onClose ?? navigation.goBack} />}
           />
           {!isKeyboardVisible && <SessionStatusBar session={session} />}
+          {error && transcript.events && !isKeyboardVisible && (
+            <StaleDataBanner
+              machineName={machineName}
+              error={error}
+              updatedAt={transcript.updatedAt}
+              isRetrying={transcript.isFetching}
+              onRetry={retryLoading}
+              style={styles.banner}
+            />
+          )}
+          <SpendCapBanner
+            serverId={serverId}
+            session={session}
+            isHidden={isKeyboardVisible}
+            style={styles.banner}
+          />
         </>
       }
       footer={<Composer {...sessionProps} onSent={() => listRef.current?.jumpToEnd()} />}
     >
-      <View style={styles.column}>
-        {error && transcript.events && !isKeyboardVisible && (
-          <StaleDataBanner
-            machineName={machineName}
-            error={error}
-            updatedAt={transcript.updatedAt}
-            isRetrying={transcript.isFetching}
-            onRetry={retryLoading}
-            style={styles.banner}
+      <View style={styles.transcript}>
+        {transcript.events ? (
+          <TranscriptList
+            ref={listRef}
+            serverId={serverId}
+            session={session}
+            events={transcript.events}
+            transcript={transcript}
           />
+        ) : (
+          loadingState
         )}
-        <SpendCapBanner
-          serverId={serverId}
-          session={session}
-          isHidden={isKeyboardVisible}
-          style={styles.banner}
-        />
-        <View style={styles.transcript}>
-          {transcript.events ? (
-            <TranscriptList
-              ref={listRef}
-              serverId={serverId}
-              session={session}
-              events={transcript.events}
-              transcript={transcript}
-            />
-          ) : (
-            loadingState
-          )}
-        </View>
-        <RequestArea {...sessionProps} requestId={requestId} isKeyboardVisible={isKeyboardVisible} />
       </View>
+      <RequestArea {...sessionProps} requestId={requestId} isKeyboardVisible={isKeyboardVisible} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.contentWidth },
-  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.xs },
-  transcript: { flex: 1, overflow: 'hidden' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  transcript: { flex: 1, overflow: 'hidden', borderTopWidth: SIZES.hairline, borderTopColor: colors.divider },
+}));

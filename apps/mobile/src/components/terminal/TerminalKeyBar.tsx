@@ -54,7 +54,7 @@ export function TerminalKeyBar({ isControlHeld, disabled, onKeyPress }: Terminal
             aria-selected={isHeld}
             style={[styles.key, isHeld && styles.heldKey]}
           >
-            <Text variant="codeStrong" color={isHeld ? 'background' : color}>
+            <Text variant="codeStrong" color={isHeld ? 'background' : color} maxFontSizeMultiplier={1.3}>
               {t(`keyCap.${key}`)}
             </Text>
           </Touchable>

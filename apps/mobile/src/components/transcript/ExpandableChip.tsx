@@ -10,6 +10,7 @@ import { revealHiddenCharacters } from '../diff/hidden-characters';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import type { TargetKind } from './tool-labels';
 import { useRowExpansion } from './transcript-context';
 
 const EXPAND_DURATION_MS = 180;
@@ -20,8 +21,8 @@ interface ExpandableChipProps {
   icon: LucideIcon;
   label: string;
   target: string;
-  /** Keeps the end of `target`, where a path has its file name. */
-  isPath?: boolean;
+  /** A path is shortened at its start, to keep its file name. */
+  targetKind: TargetKind;
   trailing: ReactNode;
   /** Mounted only while expanded. */
   children: ReactNode;
@@ -32,7 +33,7 @@ export function ExpandableChip({
   icon,
   label,
   target,
-  isPath,
+  targetKind,
   trailing,
   children,
 }: ExpandableChipProps) {
@@ -58,10 +59,10 @@ export function ExpandableChip({
             {label}
           </Text>
           <Text
-            variant="code"
+            variant={targetKind === 'prose' ? 'secondary' : 'code'}
             color="textSecondary"
             numberOfLines={1}
-            ellipsizeMode={isPath ? 'head' : 'tail'}
+            ellipsizeMode={targetKind === 'path' ? 'head' : 'tail'}
             style={styles.target}
           >
             {revealHiddenCharacters(target.slice(0, MAX_TARGET_LENGTH))}

@@ -11,6 +11,9 @@ import { OutputText } from './OutputText';
 import { getToolDurationMs } from './tool-status';
 import type { ToolRow } from './transcript-rows';
 
+/** Longer text is paged by OutputText. */
+const MAX_PROSE_LENGTH = 1500;
+
 function DetailSection({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
@@ -36,6 +39,8 @@ export function ToolCallDetails({ row, children }: { row: ToolRow; children?: Re
   const { diffs = [], toolKind } = call.payload;
   const { allowedBy, exitCode } = result?.payload ?? {};
   const durationMs = getToolDurationMs(toolCall);
+  const isShortProse = ({ text }: { text: string }) =>
+    toolKind === 'subagent' && text.length <= MAX_PROSE_LENGTH;
   const footnotes = [
     allowedBy && t(`tool.allowedBy.${allowedBy}`),
     exitCode && t('tool.exitCode', { exitCode }),
@@ -52,7 +57,7 @@ export function ToolCallDetails({ row, children }: { row: ToolRow; children?: Re
       ))}
       {diffs.length === 0 && call.text !== '' && (
         <DetailSection label={t('tool.input')}>
-          {toolKind === 'plan' || toolKind === 'todo' ? (
+          {toolKind === 'plan' || toolKind === 'todo' || isShortProse(call) ? (
             <Markdown markdown={call.text} />
           ) : (
             <OutputText event={call} />
@@ -66,6 +71,8 @@ export function ToolCallDetails({ row, children }: { row: ToolRow; children?: Re
             <Text variant="secondary" color="textTertiary">
               {t('tool.noOutput')}
             </Text>
+          ) : isShortProse(result) ? (
+            <Markdown markdown={result.text} />
           ) : (
             <OutputText event={result} color="textSecondary" />
           )}

@@ -15,6 +15,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Terminal from 'lucide-react-native/icons/terminal';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
@@ -29,6 +30,7 @@ import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { ExpandableChip } from './ExpandableChip';
+import { getTargetKind, getToolLabel, getToolTarget } from './tool-labels';
 import { getToolDurationMs, getToolStatus } from './tool-status';
 import { ToolCallDetails } from './ToolCallDetails';
 import { ToolActivityContext } from './transcript-context';
@@ -64,6 +66,10 @@ function ToolSummary({ toolCalls }: Pick<ToolRow, 'toolCalls'>) {
   const status = getToolStatus(toolCalls, useContext(ToolActivityContext));
   const { toolKind, diffs = [] } = toolCalls[0].call.payload;
   const isTimed = toolKind === 'shell' || toolKind === 'subagent';
+  const isApprovedByUser = toolCalls.some(
+    ({ decision, result }) =>
+      decision?.payload?.code === 'permission_approved' || result?.payload.allowedBy === 'user',
+  );
   const durationMs = isTimed ? (getToolDurationMs(toolCalls[0]) ?? 0) : 0;
 
   return (
@@ -73,6 +79,11 @@ function ToolSummary({ toolCalls }: Pick<ToolRow, 'toolCalls'>) {
         <Text variant="secondary" color="textTertiary">
           {formatDuration(durationMs)}
         </Text>
+      )}
+      {isApprovedByUser && (
+        <View role="img" aria-label={t('tool.allowedBy.user')}>
+          <Icon icon={UserCheck} size={16} color="primary" />
+        </View>
       )}
       {(isTimed || status !== 'succeeded') && (
         <View role="img" aria-label={t(`tool.status.${status}`)}>
@@ -91,19 +102,21 @@ function ToolSummary({ toolCalls }: Pick<ToolRow, 'toolCalls'>) {
 export function ToolChip({ row, children }: { row: ToolRow; children?: ReactNode }) {
   const { t } = useTranslation('transcript');
   const { toolCalls } = row;
-  const { toolName, payload } = toolCalls[0].call;
+  const { call } = toolCalls[0];
+  const { payload } = call;
   const isMerged = toolCalls.length > 1;
-  const kindLabel = payload.toolKind === 'other' && toolName ? toolName : t(`tool.kind.${payload.toolKind}`);
 
   return (
     <ExpandableChip
       rowKey={row.key}
       icon={ICON_BY_TOOL_KIND[payload.toolKind]}
-      label={isMerged ? t('tool.readFiles', { count: toolCalls.length }) : kindLabel}
+      label={isMerged ? t('tool.readFiles', { count: toolCalls.length }) : getToolLabel(call)}
       target={
-        isMerged ? toolCalls.map(({ call }) => getBaseName(call.payload.target)).join(', ') : payload.target
+        isMerged
+          ? toolCalls.map((toolCall) => getBaseName(toolCall.call.payload.target)).join(', ')
+          : getToolTarget(call)
       }
-      isPath={!isMerged && (payload.toolKind === 'read' || payload.toolKind === 'edit')}
+      targetKind={isMerged ? 'code' : getTargetKind(payload.toolKind)}
       trailing={<ToolSummary toolCalls={toolCalls} />}
     >
       {isMerged ? children : <ToolCallDetails row={row}>{children}</ToolCallDetails>}

@@ -25,7 +25,11 @@ interface SessionProps {
 
 function StreamingMessage({ serverId, session, lastSeq }: SessionProps & { lastSeq: number }) {
   const text = useStreamingText(serverId, session.id, lastSeq);
-  return text === '' ? null : <Markdown markdown={text} />;
+  return text === '' ? null : (
+    <View style={styles.streamingMessage}>
+      <Markdown markdown={text} />
+    </View>
+  );
 }
 
 function Activity({ serverId, session }: SessionProps) {
@@ -86,18 +90,22 @@ function QueuedMessages({ serverId, session }: SessionProps) {
 }
 
 /** What follows the stored events: the message being streamed, the current activity and queued follow-ups. */
-export function TranscriptFooter({ serverId, session, lastSeq }: SessionProps & { lastSeq: number }) {
+export function TranscriptFooter({
+  serverId,
+  session,
+  lastSeq,
+  hasEdits,
+}: SessionProps & { lastSeq: number; hasEdits: boolean }) {
   const { t } = useTranslation('transcript');
   const navigation = useNavigation();
   const { status } = session;
+  const isActive = ACTIVE_SESSION_STATUSES.includes(status);
   return (
     <View style={styles.footer}>
-      {ACTIVE_SESSION_STATUSES.includes(status) && (
-        <StreamingMessage serverId={serverId} session={session} lastSeq={lastSeq} />
-      )}
+      {isActive && <StreamingMessage serverId={serverId} session={session} lastSeq={lastSeq} />}
       {(status === 'starting' || status === 'running') && <Activity serverId={serverId} session={session} />}
       {session.queuedMessageCount > 0 && <QueuedMessages serverId={serverId} session={session} />}
-      {status === 'finished' && (
+      {(status === 'finished' || (!isActive && hasEdits)) && (
         <Button
           variant="secondary"
           icon={FileDiff}
@@ -116,6 +124,8 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  // Matches a stored message's row, so that the text does not move when it is stored.
+  streamingMessage: { paddingTop: SPACING.xs },
   activity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.touchTarget },
   queuedMessage: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   fill: { flex: 1 },

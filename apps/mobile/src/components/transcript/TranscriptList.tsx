@@ -32,7 +32,7 @@ interface TranscriptListProps {
 
 function renderRow({ item }: { item: TranscriptRow }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, (item.type === 'user' || item.type === 'assistant') && styles.messageRow]}>
       {/* The key keeps a recycled cell from showing another row's loaded text or expansion. */}
       <TranscriptRowView key={item.key} row={item} />
     </View>
@@ -64,7 +64,7 @@ function OlderEventsHeader({ transcript }: { transcript: Transcript }) {
 export function TranscriptList({ serverId, session, events, transcript, ref }: TranscriptListProps) {
   const { t } = useTranslation('transcript');
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
-  const { isAwayFromEnd, handleResize, handleScroll, stopFollowing, jumpToEnd } = useFollowOutput(() =>
+  const { canJumpToEnd, handleResize, handleScroll, stopFollowing, jumpToEnd } = useFollowOutput(() =>
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
   );
   useImperativeHandle(ref, () => ({ jumpToEnd }));
@@ -76,6 +76,10 @@ export function TranscriptList({ serverId, session, events, transcript, ref }: T
   const context = useMemo(
     () => ({ serverId, expandedRowKeys: new Set<string>(), onExpand: stopFollowing }),
     [serverId, stopFollowing],
+  );
+  const hasEdits = useMemo(
+    () => events.some((event) => event.kind === 'tool_call' && event.payload.toolKind === 'edit'),
+    [events],
   );
   const lastInterruptionSeq = useMemo(() => findLastInterruptionSeq(rows), [rows]);
   const toolActivity = useMemo(
@@ -109,10 +113,15 @@ export function TranscriptList({ serverId, session, events, transcript, ref }: T
             keyboardShouldPersistTaps="handled"
             ListHeaderComponent={<OlderEventsHeader transcript={transcript} />}
             ListFooterComponent={
-              <TranscriptFooter serverId={serverId} session={session} lastSeq={getLastSeq(events)} />
+              <TranscriptFooter
+                serverId={serverId}
+                session={session}
+                lastSeq={getLastSeq(events)}
+                hasEdits={hasEdits}
+              />
             }
           />
-          {isAwayFromEnd && (
+          {canJumpToEnd && (
             <Button
               isCompact
               variant="secondary"
@@ -132,5 +141,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  messageRow: { paddingVertical: SPACING.sm },
   jumpButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center', borderRadius: RADIUS.pill },
 });

@@ -148,6 +148,6 @@ test('shows the stored transcript with its age after a cold start with the serve
 
   await renderSession({ platformAdapters });
 
-  expect(await screen.findByText(/studio is unreachable. Last updated a few seconds ago/)).toBeOnTheScreen();
+  expect(await screen.findByText(/studio is unreachable. Last updated just now/)).toBeOnTheScreen();
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });

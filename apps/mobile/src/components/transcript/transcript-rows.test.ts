@@ -75,6 +75,15 @@ test('records a permission decision on its call', () => {
   expect(rows[0].toolCalls[0].decision.payload.code).toBe('permission_denied');
 });
 
+test('adds no row for the approval of a loaded call', () => {
+  const rows = buildRows([
+    draftToolCall('a', 'shell', 'npm ci'),
+    draftSystemEvent('permission_approved', { toolCallId: 'a' }),
+  ]);
+
+  expect(rows.map((row) => row.type)).toEqual(['tool']);
+});
+
 test('groups interleaved shell events by run', () => {
   const rows = buildRows([
     draftShellEvent('one', 'command', 'ls'),

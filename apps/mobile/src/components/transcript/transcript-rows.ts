@@ -127,10 +127,14 @@ class RowAccumulator {
   }
 
   private addSystemEvent(event: EventOfKind<'system'>): void {
-    if (event.payload?.code.startsWith('permission_')) {
-      this.updateToolCall(event.payload.toolCallId, event, { decision: event });
+    const { code, toolCallId } = event.payload ?? {};
+    if (code?.startsWith('permission_')) {
+      this.updateToolCall(toolCallId, event, { decision: event });
     }
-    this.rows.push({ type: 'system', key: event.id, event });
+    const isShownOnChip = code === 'permission_approved' && this.findToolRow(toolCallId) !== undefined;
+    if (!isShownOnChip) {
+      this.rows.push({ type: 'system', key: event.id, event });
+    }
   }
 }
 

@@ -2,22 +2,28 @@ import { useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const BOTTOM_THRESHOLD = 40;
+/** Below this, as behind a tall request card, the jump button would cover all that the list shows. */
+const MIN_VIEWPORT_HEIGHT = 120;
 
 /** Keeps a list at its end as the content grows, until the user scrolls up or expands a row. */
 export function useFollowOutput(scrollToEnd: () => void) {
   const isFollowingRef = useRef(true);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
-  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const [canJumpToEnd, setCanJumpToEnd] = useState(false);
 
   function getDistanceToEnd(): number {
     const { offset, contentHeight, viewportHeight } = metricsRef.current;
     return contentHeight - viewportHeight - offset;
   }
 
+  function updateJumpButton() {
+    setCanJumpToEnd(!isFollowingRef.current && metricsRef.current.viewportHeight >= MIN_VIEWPORT_HEIGHT);
+  }
+
   function handleResize(sizes: Partial<typeof metricsRef.current>) {
     Object.assign(metricsRef.current, sizes);
     isFollowingRef.current ||= getDistanceToEnd() <= BOTTOM_THRESHOLD;
-    setIsAwayFromEnd(!isFollowingRef.current);
+    updateJumpButton();
     if (isFollowingRef.current) {
       scrollToEnd();
     }
@@ -35,7 +41,7 @@ export function useFollowOutput(scrollToEnd: () => void) {
     } else if (isScrollingUp) {
       isFollowingRef.current = false;
     }
-    setIsAwayFromEnd(!isFollowingRef.current);
+    updateJumpButton();
   }
 
   const stopFollowing = useCallback(() => {
@@ -44,9 +50,9 @@ export function useFollowOutput(scrollToEnd: () => void) {
 
   function jumpToEnd() {
     isFollowingRef.current = true;
-    setIsAwayFromEnd(false);
+    setCanJumpToEnd(false);
     scrollToEnd();
   }
 
-  return { isAwayFromEnd, handleResize, handleScroll, stopFollowing, jumpToEnd };
+  return { canJumpToEnd, handleResize, handleScroll, stopFollowing, jumpToEnd };
 }

@@ -19,6 +19,9 @@ const TONES = {
   success: { fill: 'successMuted', iconColor: 'success', defaultIcon: CircleCheck },
 } as const;
 
+/** A server's remedy quotes commands in backticks. `split` puts each one at an odd index. */
+const CODE_SPAN_PATTERN = /`([^`\n]+)`/;
+
 interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
@@ -44,10 +47,18 @@ export function Banner({ tone = 'warning', icon, title, message, action, style }
           style={styles.message}
         >
           {title ? <Text variant="secondaryStrong">{`${title} `}</Text> : null}
-          {message}
+          {message.split(CODE_SPAN_PATTERN).map((segment, index) =>
+            index % 2 === 0 ? (
+              segment
+            ) : (
+              <Text key={index} variant="codeStrong">
+                {segment}
+              </Text>
+            ),
+          )}
         </Text>
       </View>
-      {action && <Button isCompact variant="plain" {...action} />}
+      {action && <Button isCompact variant="plain" {...action} style={isLargeText && styles.stackedAction} />}
     </View>
   );
 }
@@ -64,4 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   message: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.sm },
 });

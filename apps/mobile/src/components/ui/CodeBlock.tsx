@@ -32,8 +32,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   block: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    minHeight: SIZES.touchTarget,
     borderRadius: RADIUS.control,
     backgroundColor: colors.codeBackground,
   },
-  code: { flex: 1, minHeight: SIZES.touchTarget, padding: SPACING.md },
+  code: { flex: 1, margin: SPACING.md },
 }));

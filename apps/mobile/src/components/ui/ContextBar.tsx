@@ -9,7 +9,8 @@ import { Text } from './Text';
 const TRACK_WIDTH = 44;
 const NEARLY_FULL_PERCENT = 80;
 
-export function ContextBar({ percent }: { percent: number }) {
+/** `label` is the accessible name, for a bar that measures something other than the context. */
+export function ContextBar({ percent, label }: { percent: number; label?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const roundedPercent = Math.round(Math.min(100, Math.max(0, percent)));
@@ -19,7 +20,7 @@ export function ContextBar({ percent }: { percent: number }) {
     <View
       accessible
       role="progressbar"
-      aria-label={t('contextUsed')}
+      aria-label={label ?? t('contextUsed')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={roundedPercent}
@@ -30,7 +31,12 @@ export function ContextBar({ percent }: { percent: number }) {
           style={[styles.fill, roundedPercent >= NEARLY_FULL_PERCENT && styles.nearlyFull, fillStyle]}
         />
       </View>
-      <Text variant="secondary" color="textTertiary" style={styles.percent}>{`${roundedPercent}%`}</Text>
+      <Text
+        variant="secondary"
+        color="textTertiary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.percent}
+      >{`${roundedPercent}%`}</Text>
     </View>
   );
 }

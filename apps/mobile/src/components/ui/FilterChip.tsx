@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: 32,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 11,
     borderWidth: SIZES.hairline,
     borderColor: colors.divider,
     borderRadius: RADIUS.pill,

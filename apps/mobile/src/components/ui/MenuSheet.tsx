@@ -21,10 +21,12 @@ interface MenuSheetProps {
   items: readonly MenuItem[];
   /** Shown above the items. */
   children?: ReactNode;
+  /** Shown below the items. */
+  footer?: ReactNode;
 }
 
 /** Runs the chosen item after the sheet has closed, so that the item can navigate or open another sheet. */
-export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps) {
+export function MenuSheet({ items, children, footer, ...sheetProps }: MenuSheetProps) {
   const chosenItemRef = useRef<MenuItem | null>(null);
 
   function runChosenItem() {
@@ -51,6 +53,7 @@ export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps) {
           />
         ))}
       </ListGroup>
+      {footer}
     </Sheet>
   );
 }

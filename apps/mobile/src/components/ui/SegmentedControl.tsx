@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.md + 2,
   },
   equalWidth: { flex: 1, paddingHorizontal: SPACING.xs },
   selected: { backgroundColor: colors.text },

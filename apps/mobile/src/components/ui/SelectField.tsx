@@ -12,6 +12,8 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const EN_SPACE = '\u2002';
+
 interface SelectFieldProps<Value extends string> {
   label: string;
   placeholder: string;
@@ -58,7 +60,10 @@ export function SelectField<Value extends string>({
           {selectedOption ? (
             <Text variant="bodyStrong" numberOfLines={1} style={styles.value}>
               {selectedOption.label}
-              <Text variant="secondary" color="textTertiary">{`  ${selectedOption.detail ?? ''}`}</Text>
+              <Text
+                variant="secondary"
+                color="textTertiary"
+              >{`${EN_SPACE}${selectedOption.detail ?? ''}`}</Text>
             </Text>
           ) : (
             <Text color="textTertiary" numberOfLines={1} style={styles.value}>

@@ -2,12 +2,14 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const MAX_HEIGHT_FRACTION = 0.9;
 
 interface SheetProps {
   isOpen: boolean;
@@ -39,6 +41,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isMounted, setIsMounted] = useState(isOpen);
@@ -73,7 +76,8 @@ export function Sheet({
     <TrueSheet
       ref={sheetRef}
       initialDetentIndex={0}
-      detents={[isFullHeight ? 0.9 : 'auto']}
+      detents={[isFullHeight ? MAX_HEIGHT_FRACTION : 'auto']}
+      maxContentHeight={windowHeight * MAX_HEIGHT_FRACTION}
       dismissible={isDismissible}
       backgroundColor={colors.background}
       scrollableRef={scrollViewRef}

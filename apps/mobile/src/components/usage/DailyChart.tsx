@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { usePlatformAdapters } from '../../platform/platform-adapters';
+import { useIsWideLayout } from '../../hooks/use-is-wide-layout';
 import { formatTokenCount, formatUsd } from '../../locales/format';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -13,8 +14,8 @@ import { formatAxisValue, getAxisMaximum } from './chart-scale';
 import { DailyBars } from './DailyBars';
 import type { UsageDay, UsageMetric, UsageSummary } from './usage-summary';
 
-const PLOT_HEIGHT = 140;
-const AXIS_WIDTH = 44;
+const PLOT_HEIGHTS = { phone: 140, tablet: 340 };
+const AXIS_WIDTH = 48;
 const AXIS_FONT_SCALE_LIMIT = 1.2;
 const GRID_FRACTIONS = [1, 0.5];
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -32,6 +33,7 @@ export function DailyChart({ summary, metric }: DailyChartProps) {
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 
+  const plotHeight = useIsWideLayout() ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
   const { days } = summary;
   const slotWidth = width / days.length;
   const selectedIndex = days.findIndex(({ day }) => day === selectedDate);
@@ -73,7 +75,7 @@ export function DailyChart({ summary, metric }: DailyChartProps) {
               color="textTertiary"
               numberOfLines={1}
               maxFontSizeMultiplier={AXIS_FONT_SCALE_LIMIT}
-              style={styles.axisLabel}
+              style={{ height: plotHeight / GRID_FRACTIONS.length }}
             >
               {formatAxisValue(axisMaximum * fraction, metric)}
             </Text>
@@ -93,17 +95,17 @@ export function DailyChart({ summary, metric }: DailyChartProps) {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={[styles.plot, { borderColor: colors.outline }]}
         >
-          <Svg width={width} height={PLOT_HEIGHT}>
+          <Svg width={width} height={plotHeight}>
             {selectedDay && (
               <Rect
                 x={selectedIndex * slotWidth}
                 width={slotWidth}
-                height={PLOT_HEIGHT}
+                height={plotHeight}
                 fill={colors.divider}
               />
             )}
             {GRID_FRACTIONS.map((fraction) => {
-              const y = PLOT_HEIGHT * (1 - fraction) + SIZES.hairline / 2;
+              const y = plotHeight * (1 - fraction) + SIZES.hairline / 2;
               return <Line key={fraction} x2={width} y1={y} y2={y} stroke={colors.divider} />;
             })}
             <DailyBars
@@ -111,7 +113,7 @@ export function DailyChart({ summary, metric }: DailyChartProps) {
               metric={metric}
               axisMaximum={axisMaximum}
               width={width}
-              height={PLOT_HEIGHT}
+              height={plotHeight}
             />
           </Svg>
         </View>
@@ -133,7 +135,6 @@ const styles = StyleSheet.create({
   caption: { marginBottom: SPACING.md },
   row: { flexDirection: 'row' },
   axis: { width: AXIS_WIDTH, marginTop: -SPACING.sm },
-  axisLabel: { height: PLOT_HEIGHT / GRID_FRACTIONS.length },
   plot: { flex: 1, overflow: 'hidden', borderBottomWidth: SIZES.outline, pointerEvents: 'box-only' },
   dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
 });
