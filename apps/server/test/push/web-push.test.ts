@@ -2,12 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { DEFAULT_AUTONOMY_POLICY } from '@pennant/shared';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { startServerProcess } from '../support/server-process';
 import { startPushServer } from './push-server';
 import { createWebPushReceiver } from './web-push-receiver';
 
-async function startWebPushServer(status = 201) {
+async function startEndpoint(status = 201) {
   const requests = [];
   const endpointServer = createServer(async (request, response) => {
     requests.push({ headers: request.headers, body: await buffer(request) });
@@ -16,12 +18,16 @@ async function startWebPushServer(status = 201) {
   await once(endpointServer, 'listening');
   onTestFinished(() => void endpointServer.close());
   const origin = `http://127.0.0.1:${endpointServer.address().port}`;
-  const receiver = createWebPushReceiver(`${origin}/secret-topic`);
+  return { origin, requests, ...createWebPushReceiver(`${origin}/secret-topic`) };
+}
+
+async function startWebPushServer(status?: number) {
+  const endpoint = await startEndpoint(status);
   // A relay that is not the user's own restricts iOS payloads only.
-  const server = await startPushServer(receiver.registration, {
-    environment: { PENNANT_PUSH_RELAY_URL: origin },
+  const server = await startPushServer(endpoint.registration, {
+    environment: { PENNANT_PUSH_RELAY_URL: endpoint.origin },
   });
-  return { ...server, ...receiver, requests };
+  return { ...server, ...endpoint };
 }
 
 test('sends the command, encrypted for the device', async () => {
@@ -65,4 +71,16 @@ test("reports a failure without the endpoint's secret path", async () => {
   const { error } = (await server.sendTestPush()).body;
 
   expect(error.message).toMatch(/^127\.0\.0\.1:\d+ answered 500$/);
+});
+
+test('the built server loads its push library on first use', async () => {
+  const { registration, requests, decryptPayload } = await startEndpoint();
+  const server = await startServerProcess();
+  const [{ id: deviceId }] = await server.request('listDevices');
+  await server.request('registerPushDevice', { params: { deviceId }, body: registration });
+  await server.request('saveAutonomy', { body: { ...DEFAULT_AUTONOMY_POLICY, pushAllowlist: [deviceId] } });
+
+  await server.request('sendTestPush', { params: { deviceId } });
+
+  expect(decryptPayload(requests[0].body)).toMatchObject({ type: 'test' });
 });

@@ -20,8 +20,14 @@ export function PushProblemBanner({ settings, error, onRegister }: PushProblemBa
   const { transport, isAllowlisted, isRegistered, hasPermission } = settings;
   const failure = error instanceof PushSetupError ? error.failure : null;
 
+  /** After a reinstall the system has not asked yet, and its settings have no switch for the app. */
+  async function restorePermission() {
+    if (await pushGateway.requestPermission()) onRegister();
+    else await pushGateway.openSystemSettings();
+  }
+
   if (!hasPermission && (isAllowlisted || failure === 'permission_denied')) {
-    const action = { label: t('openSettings'), onPress: () => void pushGateway.openSystemSettings() };
+    const action = { label: t('openSettings'), onPress: restorePermission };
     return <Banner message={t('problems.permission_denied')} action={action} />;
   }
   if (failure === 'no_distributor' || failure === 'registration_failed') {
