@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, gzip, gzipSync } from 'node:zlib';
 
 import type { ApiError } from '@pennant/shared';
 import { FastResponse } from 'srvx/node';
@@ -10,6 +10,10 @@ import type { JsonBody } from './route';
 // no-store keeps transcripts out of proxy caches and the phone's HTTP cache. Clients hold the ETag themselves.
 const COMMON_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 const MIN_COMPRESSED_LENGTH = 1024;
+/** Up to this length, compressing takes less time than the round trip to the thread pool. */
+const MAX_SYNC_COMPRESSED_LENGTH = 64 * 1024;
+/** Each chunk of output is one round trip to the thread pool. */
+const GZIP_CHUNK_BYTES = 256 * 1024;
 
 /** An empty `json` is a response without a body. */
 export function createResponse(
@@ -33,7 +37,11 @@ export async function createCompressedResponse(
   if (!acceptsGzip || json.length < MIN_COMPRESSED_LENGTH) {
     return createResponse(200, json, headers);
   }
-  const compressedJson = await promisify(gzip)(json, { level: constants.Z_BEST_SPEED });
+  const level = constants.Z_BEST_SPEED;
+  const compressedJson =
+    json.length <= MAX_SYNC_COMPRESSED_LENGTH
+      ? gzipSync(json, { level })
+      : await promisify(gzip)(json, { level, chunkSize: GZIP_CHUNK_BYTES });
   return createResponse(200, compressedJson, { ...headers, 'content-encoding': 'gzip' });
 }
 

@@ -6,6 +6,8 @@ import type { SessionViews } from './session-views';
 /** Broadcasts changes in the order that they were made, and only once they are committed. */
 export class ChangePublisher {
   private readonly pendingCallbacks: (() => void)[] = [];
+  /** An index rather than `shift()`, which takes quadratic time over the events of a large import. */
+  private nextCallbackIndex = 0;
   private readonly changedSessionIds = new Set<string>();
 
   constructor(
@@ -42,13 +44,18 @@ export class ChangePublisher {
   /** A session that changes several times in one transaction is broadcast once. */
   publishSession(sessionId: string): void {
     this.views.invalidateCache(sessionId);
-    this.views.invalidateListedIds();
     this.changedSessionIds.add(sessionId);
     this.runAfterCommit(() => {
       if (this.changedSessionIds.delete(sessionId)) {
         this.context.eventBus.emit('sessionChanged', this.views.getSession(sessionId));
       }
     });
+  }
+
+  /** For a session that was created, archived or restored, which changes the sessions that are listed. */
+  publishListChange(sessionId: string): void {
+    this.views.invalidateListedIds();
+    this.publishSession(sessionId);
   }
 
   publishEvent(event: TranscriptEvent): void {
@@ -65,8 +72,13 @@ export class ChangePublisher {
   }
 
   private flushCallbacks(): void {
-    while (!this.context.database.$client.inTransaction && this.pendingCallbacks.length > 0) {
-      this.pendingCallbacks.shift()?.();
+    if (this.context.database.$client.inTransaction) {
+      return;
     }
+    while (this.nextCallbackIndex < this.pendingCallbacks.length) {
+      this.pendingCallbacks[this.nextCallbackIndex++]?.();
+    }
+    this.pendingCallbacks.length = 0;
+    this.nextCallbackIndex = 0;
   }
 }

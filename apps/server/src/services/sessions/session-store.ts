@@ -63,7 +63,7 @@ export class SessionStore {
       .insert(sessions)
       .values({ startedAt: now, updatedAt: now, ...session })
       .run();
-    this.publisher.publishSession(session.id);
+    this.publisher.publishListChange(session.id);
   }
 
   /** Also sets `updatedAt`, so empty `changes` record a change in the session's requests or messages. */
@@ -73,7 +73,11 @@ export class SessionStore {
       .set({ updatedAt: new Date().toISOString(), ...changes })
       .where(eq(sessions.id, sessionId))
       .run();
-    this.publisher.publishSession(sessionId);
+    if (changes.archivedAt === undefined) {
+      this.publisher.publishSession(sessionId);
+    } else {
+      this.publisher.publishListChange(sessionId);
+    }
   }
 
   /** Reading is not activity, so it keeps `updatedAt`. */

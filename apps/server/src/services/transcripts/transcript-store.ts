@@ -9,7 +9,7 @@ import {
   type TranscriptEvent,
   type TranscriptEventDraft,
 } from '@pennant/shared';
-import { and, asc, desc, eq, getTableColumns, gt, lt, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { transcriptEvents } from '../../db/schema/transcript-events';
@@ -17,23 +17,31 @@ import type { ChangePublisher } from '../sessions/change-publisher';
 import { createSystemEvent } from './system-events';
 import { getJsonByteCount, truncateEvent } from './truncate-content';
 
-type EventRow = Omit<typeof transcriptEvents.$inferSelect, 'fullText'>;
+type PageRow = [
+  byteCount: number,
+  seq: number,
+  kind: TranscriptEvent['kind'],
+  text: string,
+  toolName: string | null,
+  payloadJson: string | null,
+  isTruncated: 0 | 1,
+  at: string,
+];
 
 function prepareStatements(database: Database) {
-  const { fullText, ...pageColumns } = getTableColumns(transcriptEvents);
-  const { seq } = transcriptEvents;
+  const { seq, fullText } = transcriptEvents;
   const isInSession = eq(transcriptEvents.sessionId, sql.placeholder('sessionId'));
-  const preparePageQuery = (order: typeof asc) =>
-    database
-      .select(pageColumns)
-      .from(transcriptEvents)
-      .where(and(isInSession, gt(seq, sql.placeholder('after')), lt(seq, sql.placeholder('before'))))
-      .orderBy(order(seq))
-      .limit(sql.placeholder('limit'))
-      .prepare();
+  // Plain SQL with array rows, because Drizzle's row mapping takes twice as long as the query.
+  const preparePageQuery = (order: 'asc' | 'desc') =>
+    database.$client
+      .prepare<{ sessionId: string; after: number; before: number; limit: number }, PageRow>(
+        `select byte_count, seq, kind, text, tool_name, payload, is_truncated, at from transcript_events
+         where session_id = :sessionId and seq > :after and seq < :before order by seq ${order} limit :limit`,
+      )
+      .raw();
   return {
-    selectOldest: preparePageQuery(asc),
-    selectNewest: preparePageQuery(desc),
+    selectOldest: preparePageQuery('asc'),
+    selectNewest: preparePageQuery('desc'),
     selectLastSeq: database
       .select({ lastSeq: max(seq) })
       .from(transcriptEvents)
@@ -72,20 +80,19 @@ function getEventId(sessionId: string, seq: number): string {
   return `${sessionId}:${seq}`;
 }
 
-function toEvent(row: EventRow): TranscriptEvent {
-  const { sessionId, seq, kind, text, at } = row;
-  // The column types do not relate `payload` to `kind`, but both were written from one event.
+function toEvent(sessionId: string, row: PageRow): TranscriptEvent {
+  const [, seq, kind, text, toolName, payloadJson, isTruncated, at] = row;
   return {
     id: getEventId(sessionId, seq),
     sessionId,
     seq,
     kind,
     text,
-    toolName: row.toolName ?? undefined,
-    payload: row.payload ?? undefined,
-    isTruncated: row.isTruncated || undefined,
+    toolName: toolName ?? undefined,
+    payload: JSON.parse(payloadJson ?? 'null') ?? undefined,
+    isTruncated: isTruncated === 1 || undefined,
     at,
-  } as TranscriptEvent;
+  };
 }
 
 function truncateStoredText(text: string): string {
@@ -154,11 +161,12 @@ export class TranscriptStore {
     const events: TranscriptEvent[] = [];
     let pageByteCount = '[]'.length;
     for (const row of rows) {
-      pageByteCount += row.byteCount + ','.length;
+      const [byteCount] = row;
+      pageByteCount += byteCount + ','.length;
       if (pageByteCount > MAX_EVENT_PAGE_BYTES) {
         break;
       }
-      events.push(toEvent(row));
+      events.push(toEvent(sessionId, row));
     }
     return isAscending ? events : events.reverse();
   }
