@@ -2,12 +2,11 @@ import { mkdtemp, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import cors from 'cors';
-
 import { createApp, type App, type AppOptions } from '../src/app';
 import { loadConfig } from '../src/config';
 import { createAgentAdapters } from '../src/services/agents/create-agent-adapters';
 import { createAgentEnvironment } from './agent-environment';
+import { allowPreviewOrigin } from './allow-preview-origin';
 import { createSampleRepos, type SampleRepo } from './create-sample-repos';
 import { playDefaultScript } from './default-script';
 import { MockModelServer } from './mock-model/mock-model-server';
@@ -15,12 +14,6 @@ import { MockModelServer } from './mock-model/mock-model-server';
 const HOST = '127.0.0.1';
 const SERVER_NAMES = ['studio', 'rack'];
 const DISCARD_PORT = 9;
-
-const allowPreviewOrigin = cors({
-  origin: /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?$/,
-  exposedHeaders: ['etag'],
-  maxAge: 600,
-});
 
 export interface DevServer {
   name: string;
