@@ -22,8 +22,12 @@ CREATE TABLE `autonomy_policies` (
 CREATE TABLE `child_processes` (
 	`pid` integer PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
-	`tracking_id` text NOT NULL,
 	`start_time` text
+);
+--> statement-breakpoint
+CREATE TABLE `server_instances` (
+	`id` text PRIMARY KEY NOT NULL,
+	`start_time` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `devices` (
