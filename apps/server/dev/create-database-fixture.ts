@@ -91,6 +91,7 @@ function writeFixture(databasePath: string, homeDirectory: string): void {
   replaceInAllColumns(connection, homeDirectory, FIXTURE_HOME_DIRECTORY);
   connection.exec(`
     UPDATE slash_commands SET commands = '[{"name":"review","description":"Review","argumentHint":null}]';
+    DELETE FROM server_instances;
     INSERT INTO vapid_keys VALUES (1, 'public-key', 'not-a-key');
     INSERT INTO push_devices (device_id, registration) VALUES ('phone', '{"platform":"ios","pushToken":"00"}');
     PRAGMA journal_mode = DELETE;

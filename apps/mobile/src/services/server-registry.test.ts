@@ -32,6 +32,19 @@ test('keeps the token out of the unencrypted storage', async () => {
   expect(dumpStorage(services)).not.toContain(studio.token);
 });
 
+test('sends the proxy headers, and keeps them out of the unencrypted storage', async () => {
+  const { services, studio } = await startWithDemoAvailable();
+
+  await services.serverRegistry.addServer(
+    { name: 'studio', baseUrl: studio.baseUrl, machineId: studio.machineId },
+    { token: studio.token, headers: { 'X-Proxy-Key': 'proxy-secret' } },
+  );
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(studio.requests.at(-1).headers['X-Proxy-Key']).toBe('proxy-secret');
+  expect(dumpStorage(services)).not.toContain('proxy-secret');
+});
+
 test('deletes the token, the cache and the drafts of a removed server', async () => {
   const { services } = await startWithDemoAvailable();
   saveDraft(services.draftStore, 'studio', 'session:session-1', 'Also fix the tests');

@@ -1,4 +1,6 @@
 import { createHook } from 'node:async_hooks';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { utimesSync } from 'node:fs';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -49,6 +51,18 @@ test('Stop ends a daemon whose parent exited before any scan', async () => {
   await server.stopSession(id);
 
   expect(readProcess(pid)).toBeUndefined();
+});
+
+test('the next start ends a process that the server spawned and died before it could track', async () => {
+  const server = await startFakeAgentServer();
+  const { run } = await server.startIdleSession();
+  await server.close();
+  const orphan = spawn('sleep', ['150'], { env: run.options.environment, detached: true });
+  const exit = once(orphan, 'exit');
+
+  await startFakeAgentServer({ homeDirectory: server.homeDirectory });
+
+  expect(await exit).toEqual([null, 'SIGTERM']);
 });
 
 /** Returns a map from each pending timer that server code creates from now on to the stack of its creation. */

@@ -125,7 +125,7 @@ test('spares an unrelated process that reuses the pid of an orphan', async () =>
   const server = await startFakeAgentServer();
   server.services.database
     .insert(childProcesses)
-    .values({ pid, ownerId: 'agent:old', trackingId: 'old', startTime: 'earlier' })
+    .values({ pid, ownerId: 'agent:old', startTime: 'earlier' })
     .run();
   await server.close();
 

@@ -5,8 +5,14 @@ export const childProcesses = sqliteTable('child_processes', {
   pid: integer('pid').primaryKey(),
   /** The processes of one owner are terminated together. */
   ownerId: text('owner_id').notNull(),
-  /** In the environment of the process that the server spawned, and inherited by its descendants. */
-  trackingId: text('tracking_id').notNull(),
   /** Distinguishes the process from a later one with the same pid. Null if it exited at once. */
   startTime: text('start_time'),
+});
+
+/** Server processes that have spawned a child, until a later start has ended their orphans. */
+export const serverInstances = sqliteTable('server_instances', {
+  /** In the environment of every descendant. */
+  id: text('id').primaryKey(),
+  /** No descendant is older than this. */
+  startTime: text('start_time').notNull(),
 });

@@ -6,16 +6,8 @@ import type { Logger } from 'pino';
 
 import type { Database } from '../../db/database';
 import { childProcesses } from '../../db/schema/child-processes';
-import {
-  findPidsWithVariable,
-  findProcessTree,
-  type ProcessEntry,
-  readProcess,
-  readProcessTable,
-} from './process-table';
-
-/** Set it to a new `trackingId` in the environment of each process that is passed to `trackProcess`. */
-export const TRACKING_VARIABLE = 'AGENT_PROCESS_TRACKING_ID';
+import { EnvironmentTracker } from './environment-tracker';
+import { findProcessTree, readProcess, readProcessTable } from './process-table';
 
 const ORPHAN_OWNER_ID = 'orphans';
 const SCAN_INTERVAL_MS = 2000;
@@ -28,36 +20,17 @@ const TERMINATION_STEPS = [
 
 type TrackedProcess = typeof childProcesses.$inferSelect;
 
-/** Returns the pids from which every current descendant of `members`, which share a `trackingId`, is found. */
-async function findRootPids(table: ProcessEntry[], members: TrackedProcess[]): Promise<number[]> {
-  const startTimeByPid = new Map(table.map(({ pid, startTime }) => [pid, startTime]));
-  const isRunning = ({ pid, startTime }: TrackedProcess) => startTimeByPid.get(pid) === startTime;
-  // A group can outlive its leader. An orphan's pid, however, may have been reused since it exited.
-  const mayLeadGroup = ({ pid, ownerId }: TrackedProcess) =>
-    !startTimeByPid.has(pid) && ownerId !== ORPHAN_OWNER_ID;
-  const rootPids = members
-    .filter((member) => isRunning(member) || mayLeadGroup(member))
-    .map(({ pid }) => pid);
-
-  const exitedMembers = members.filter((member) => !isRunning(member));
-  if (!exitedMembers[0]) {
-    return rootPids;
-  }
-  // The children that they started after the last scan were reparented. Only the environment identifies them.
-  const assignment = `${TRACKING_VARIABLE}=${exitedMembers[0].trackingId}`;
-  const parentStartTimes = exitedMembers.map(({ startTime }) => startTime ?? '');
-  return [...rootPids, ...(await findPidsWithVariable(table, assignment, parentStartTimes))];
-}
-
 /**
  * Tracks child processes and their descendants. An agent starts its commands in other process groups,
  * and they are reparented when it dies, so the tree is scanned and stored while it is still intact.
+ * A descendant that is reparented between two scans is found by its environment.
  */
 export class ProcessRegistry {
   private processes: TrackedProcess[] = [];
   private storedProcesses: TrackedProcess[];
   private scanTimer: NodeJS.Timeout | undefined;
   private queuedScan: Promise<void> | undefined;
+  private readonly environmentTracker: EnvironmentTracker;
   private readonly runExclusively = pLimit(1);
 
   constructor(
@@ -65,11 +38,17 @@ export class ProcessRegistry {
     private readonly logger: Logger,
   ) {
     this.storedProcesses = database.select().from(childProcesses).all();
+    this.environmentTracker = new EnvironmentTracker(database);
+  }
+
+  /** Returns what to add to the environment of a process that will be passed to `trackProcess`. */
+  createTrackingVariables(ownerId: string): Record<string, string> {
+    return this.environmentTracker.createVariables(ownerId);
   }
 
   /** Stores the process before it returns, and never throws. `pid` must lead its own process group. */
-  trackProcess(child: Omit<TrackedProcess, 'startTime'>): void {
-    this.processes.push({ ...child, startTime: readProcess(child.pid)?.startTime ?? null });
+  trackProcess(ownerId: string, pid: number): void {
+    this.processes.push({ pid, ownerId, startTime: readProcess(pid)?.startTime ?? null });
     this.saveProcesses();
     this.scheduleScan();
   }
@@ -94,6 +73,7 @@ export class ProcessRegistry {
   async terminateProcesses(ownerId?: string): Promise<void> {
     const listRunningPids = async () => {
       await this.scanProcesses();
+      await this.trackReparentedProcesses(ownerId);
       return this.processes.filter((entry) => !ownerId || entry.ownerId === ownerId).map(({ pid }) => pid);
     };
     let pids = await listRunningPids();
@@ -113,8 +93,33 @@ export class ProcessRegistry {
 
   /** Ends the processes that an earlier server process left behind. Call it once, before `trackProcess`. */
   async terminateOrphans(): Promise<void> {
-    this.processes = this.storedProcesses.map((orphan) => ({ ...orphan, ownerId: ORPHAN_OWNER_ID }));
+    // Any time may have passed, so a pid counts only when its start time matches too.
+    this.processes = this.storedProcesses
+      .filter(({ pid, startTime }) => readProcess(pid)?.startTime === startTime)
+      .map((orphan) => ({ ...orphan, ownerId: ORPHAN_OWNER_ID }));
     await this.terminateProcesses(ORPHAN_OWNER_ID);
+    try {
+      this.environmentTracker.deleteEarlierInstances();
+    } catch (error) {
+      this.logger.error({ err: error }, 'deleting earlier server instances failed');
+    }
+  }
+
+  /** Never rejects. */
+  private async trackReparentedProcesses(ownerId?: string): Promise<void> {
+    const { environmentTracker } = this;
+    try {
+      const entries = await (ownerId === ORPHAN_OWNER_ID
+        ? environmentTracker.findOrphans()
+        : environmentTracker.findProcesses(ownerId));
+      for (const { pid, startTime } of entries) {
+        if (pid !== process.pid && !this.processes.some((tracked) => tracked.pid === pid)) {
+          this.processes.push({ pid, ownerId: ownerId ?? ORPHAN_OWNER_ID, startTime });
+        }
+      }
+    } catch (error) {
+      this.logger.error({ err: error }, 'searching process environments failed');
+    }
   }
 
   private scheduleScan(): void {
@@ -124,24 +129,26 @@ export class ProcessRegistry {
   }
 
   private async updateProcesses(): Promise<void> {
-    const scannedProcesses = [...this.processes];
-    if (scannedProcesses.length === 0) {
+    const scannedCount = this.processes.length;
+    if (scannedCount === 0) {
       return;
     }
     const table = await readProcessTable();
-    const updatedProcesses: TrackedProcess[] = [];
-    for (const { ownerId, trackingId } of new Map(
-      scannedProcesses.map((entry) => [entry.trackingId, entry]),
-    ).values()) {
-      const members = scannedProcesses.filter((entry) => entry.trackingId === trackingId);
-      for (const { pid, startTime } of findProcessTree(table, await findRootPids(table, members))) {
-        if (pid !== process.pid) {
-          updatedProcesses.push({ pid, ownerId, trackingId, startTime });
-        }
-      }
-    }
     // The table can lack a process that was tracked while it was read.
-    this.processes = [...updatedProcesses, ...this.processes.slice(scannedProcesses.length)];
+    const newProcesses = this.processes.splice(scannedCount);
+    const startTimeByPid = new Map(table.map(({ pid, startTime }) => [pid, startTime]));
+    // A process that exited since the last scan stays a root, because its group can outlive it.
+    const roots = this.processes.filter(
+      ({ pid, startTime }) => (startTimeByPid.get(pid) ?? startTime) === startTime,
+    );
+    const ownerIds = new Set(roots.map(({ ownerId }) => ownerId));
+    this.processes = [...ownerIds].flatMap((ownerId) => {
+      const rootPids = roots.filter((root) => root.ownerId === ownerId).map(({ pid }) => pid);
+      return findProcessTree(table, rootPids)
+        .filter(({ pid }) => pid !== process.pid)
+        .map(({ pid, startTime }) => ({ pid, ownerId, startTime }));
+    });
+    this.processes.push(...newProcesses);
   }
 
   private saveProcesses(): void {

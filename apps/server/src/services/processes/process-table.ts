@@ -82,31 +82,30 @@ export async function readProcessTable(): Promise<ProcessEntry[]> {
       );
 }
 
-/** Finds `NAME=value` in environments. On Linux, a process older than all `parentStartTimes` is skipped. */
-export async function findPidsWithVariable(
-  table: ProcessEntry[],
-  assignment: string,
-  parentStartTimes: string[],
-): Promise<number[]> {
+/** Searches the environments. On Linux, a process older than `earliestStartTime` is skipped. */
+export async function findProcessesWithVariable(
+  assignmentPrefix: string,
+  earliestStartTime: string,
+): Promise<ProcessEntry[]> {
   if (process.platform !== 'linux') {
     const { stdout } = await promisify(execFile)('/bin/ps', PS_ENVIRONMENT_ARGUMENTS, {
       ...PS_OPTIONS,
       maxBuffer: Infinity,
     });
-    return stdout.split('\n').flatMap((line) => (line.includes(assignment) ? parseInt(line, 10) : []));
+    const lines = stdout.split('\n').filter((line) => line.includes(assignmentPrefix));
+    return lines.flatMap((line) => readProcess(parseInt(line, 10)) ?? []);
   }
-  const earliestTicks = Math.min(...parentStartTimes.map(getStartTicks));
-  const pids: number[] = [];
-  for (const { pid, startTime } of table) {
-    if (getStartTicks(startTime) >= earliestTicks) {
+  const matches: ProcessEntry[] = [];
+  for (const entry of await readLinuxProcesses()) {
+    if (getStartTicks(entry.startTime) >= getStartTicks(earliestStartTime)) {
       // The read fails when the process has exited or belongs to another user.
-      const environment = await readFile(`/proc/${pid}/environ`).catch(() => null);
-      if (environment?.includes(assignment)) {
-        pids.push(pid);
+      const environment = await readFile(`/proc/${entry.pid}/environ`).catch(() => null);
+      if (environment?.includes(assignmentPrefix)) {
+        matches.push(entry);
       }
     }
   }
-  return pids;
+  return matches;
 }
 
 /** Returns the running processes in `rootPids`, their descendants, and the members of groups that they lead. */

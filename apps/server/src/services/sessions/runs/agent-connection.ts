@@ -5,7 +5,6 @@ import type { AgentAdapter, AgentRun } from '../../agents/agent-adapter';
 import type { AgentTool } from '../../agents/agent-tool';
 import type { AttachmentStore } from '../../attachments/attachment-store';
 import type { AutonomyStore } from '../../autonomy/autonomy-store';
-import { TRACKING_VARIABLE } from '../../processes/process-registry';
 import type { ServiceContext } from '../../service-context';
 import type { UsageService } from '../../usage/usage-service';
 import { createAutonomyInstructions } from './agent-instructions';
@@ -55,7 +54,7 @@ export class AgentConnection {
   }
 
   async startProcess(): Promise<void> {
-    const { config, sessions, autonomy, toolProviders, getAdapter } = this.dependencies;
+    const { config, processes, sessions, autonomy, toolProviders, getAdapter } = this.dependencies;
     this.signal.throwIfAborted();
     const session = sessions.getRow(this.sessionId);
     const toolSets = toolProviders.map((provideTools) => provideTools(session));
@@ -69,7 +68,10 @@ export class AgentConnection {
         .join('\n\n')
         .trim(),
       tools: toolSets.flatMap(({ tools }) => tools),
-      environment: { ...config.agentEnvironment, [TRACKING_VARIABLE]: this.sink.processTrackingId },
+      environment: {
+        ...config.agentEnvironment,
+        ...processes.createTrackingVariables(this.sink.processOwnerId),
+      },
     };
     this.model = session.model;
     const start = getAdapter(session)

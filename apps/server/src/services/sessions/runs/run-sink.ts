@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
 import type { Logger } from 'pino';
@@ -30,7 +29,6 @@ export function toFailedOutcome(error: unknown): TurnOutcome {
 /** Receives the output of one agent process and tracks its state. Emits `change` when that state changes. */
 export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
   readonly processOwnerId: string;
-  readonly processTrackingId = randomUUID();
   hasConversation = false;
   /** True from the start of a turn until `takeTurnOutcome`. */
   isTurnOpen = false;
@@ -86,11 +84,7 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
 
     switch (event.type) {
       case 'process_started':
-        return this.dependencies.processes.trackProcess({
-          pid: event.pid,
-          ownerId: this.processOwnerId,
-          trackingId: this.processTrackingId,
-        });
+        return this.dependencies.processes.trackProcess(this.processOwnerId, event.pid);
       case 'turn_started':
         // A turn that starts before the last one's outcome is taken continues that one.
         if (this.turnOutcome?.status === 'completed') {

@@ -6,7 +6,7 @@ import type { ShellPayload } from '@pennant/shared';
 import { eq } from 'drizzle-orm';
 
 import { shellRuns, type SessionRow } from '../../../db/schema/sessions';
-import { type ProcessRegistry, TRACKING_VARIABLE } from '../../processes/process-registry';
+import type { ProcessRegistry } from '../../processes/process-registry';
 import type { ServiceContext } from '../../service-context';
 import type { TranscriptStore } from '../../transcripts/transcript-store';
 import type { ChangePublisher } from '../change-publisher';
@@ -74,6 +74,7 @@ export class ShellRunner {
   ): Promise<number> {
     const { config, database, logger, publisher, processes } = this.dependencies;
     const shellRun = { id: shellRunId, sessionId: session.id };
+    const trackingVariables = processes.createTrackingVariables(getProcessOwnerId(session.id));
     publisher.runTransaction(() => {
       database.insert(shellRuns).values(shellRun).run();
       this.appendEvent(shellRun, command, { phase: 'command' });
@@ -87,16 +88,15 @@ export class ShellRunner {
       }
     };
 
-    const trackingId = randomUUID();
     const child = spawn(command, {
       shell: config.agentEnvironment.SHELL || true,
       cwd: session.worktree,
-      env: { ...config.agentEnvironment, [TRACKING_VARIABLE]: trackingId },
+      env: { ...config.agentEnvironment, ...trackingVariables },
       stdio: ['ignore', 'pipe', 'pipe'],
       detached: true,
     });
     if (child.pid !== undefined) {
-      processes.trackProcess({ pid: child.pid, ownerId: getProcessOwnerId(session.id), trackingId });
+      processes.trackProcess(getProcessOwnerId(session.id), child.pid);
     }
     const output = new ShellOutputBuffer((text) =>
       attemptWrite(() => this.appendEvent(shellRun, text, { phase: 'output' })),
