@@ -47,6 +47,7 @@ test.each([
   'vault login hunter2',
   './deploy ghp_hunter2hunter',
   './deploy sk-ant-hunter2-abc',
+  './deploy pnt_hunter2hunter',
   './deploy Zk3hunter2Qx9Lm4Tb8Wv',
 ])('masks the secret in %s', (command) => {
   expect(maskSecrets(command, [])).not.toContain('hunter2');

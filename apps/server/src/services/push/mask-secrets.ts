@@ -34,7 +34,7 @@ const MASKING_RULES = [
   // Any other variable: its name does not tell whether its value is secret.
   String.raw`(?<prefix>(?<![^\s"';&|(])(?!(?:NODE_ENV|CI|DEBUG|PORT)=)[a-z_]\w*=)${WORD}`,
   // Tokens with a well-known prefix, and private keys.
-  String.raw`(?<prefix>)\b(?:gh[pousr]_|github_pat_|glpat-|sk-|[spr]k_(?:live|test)_|xox[a-z]-|npm_|pypi-|hf_|hvs\.|AKIA|ASIA|AIza|eyJ)[\w.+/=-]{8,}`,
+  String.raw`(?<prefix>)\b(?:gh[pousr]_|github_pat_|glpat-|sk-|[spr]k_(?:live|test)_|xox[a-z]-|npm_|pnt_|pypi-|hf_|hvs\.|AKIA|ASIA|AIza|eyJ)[\w.+/=-]{8,}`,
   String.raw`(?<prefix>)-----BEGIN.*`,
 ].map((source) => new RegExp(source, 'gi'));
 
