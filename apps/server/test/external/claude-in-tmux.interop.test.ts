@@ -74,6 +74,37 @@ test('the phone answers a question and approves a plan', async () => {
   expect(await desk.listSystemCodes(id)).toEqual(['question_answered', 'permission_approved']);
 });
 
+/** Resolves with the pending request of a background subagent that creates `made.txt`. */
+async function startSubagentRequest(desk: Desk) {
+  const responses = [{ toolCalls: [{ type: 'shell', command: 'touch made.txt' }] }];
+  desk.mockModel.setScript('Delegate', [
+    { toolCalls: [{ type: 'subagent', task: 'Touch', responses, isBackground: true }] },
+  ]);
+  const id = await desk.startClaude();
+  await desk.sendMessage(id, 'Delegate');
+  return desk.waitForPermission(id);
+}
+
+test("the phone approves a background subagent's request", async () => {
+  const desk = await startDesk();
+  const permission = await startSubagentRequest(desk);
+
+  await desk.decidePermission(permission.id, { decision: 'approve' });
+
+  await desk.waitForStatus(permission.sessionId, 'idle');
+  expect(await desk.listSystemCodes(permission.sessionId)).toEqual(['permission_approved']);
+  expect(existsSync(join(desk.repo.path, 'made.txt'))).toBe(true);
+});
+
+test("input at the desk moves a background subagent's request there", async () => {
+  const desk = await startDesk();
+  await startSubagentRequest(desk);
+
+  await expect
+    .poll(() => desk.pressKeys('End').then(desk.readScreen), { interval: 250 })
+    .toContain('proceed?');
+});
+
 test('follow-ups that look like commands or keys arrive as text', async () => {
   const desk = await startDesk();
   const id = await desk.startClaude();

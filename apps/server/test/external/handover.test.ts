@@ -165,3 +165,22 @@ test('a restart notices a terminal that has moved to another conversation', asyn
 
   await (await restartServer(server)).waitForSession(id, { status: 'stopped', isInTerminal: false });
 });
+
+test('a session stops when its conversation moves to a background process', async () => {
+  const { server, terminal, id } = await startRecordedSession();
+  await terminal.playThrough('Interrupt');
+
+  terminal.writeProcessState({ status: 'idle', parkedJobId: '1c252a34' });
+
+  await server.waitForSession(id, { status: 'stopped', isInTerminal: false });
+});
+
+test('a spare background process is not listed', async () => {
+  const server = await startFakeAgentServer();
+  const terminal = new RecordedTerminal(server);
+  terminal.writeProcessState({ status: 'idle', spare: true });
+
+  await terminal.playThrough('SessionStart');
+
+  expect(await server.request('listSessions')).toEqual([]);
+});

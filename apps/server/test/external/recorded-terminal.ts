@@ -78,7 +78,7 @@ export class RecordedTerminal {
     appendFileSync(filePath, `${JSON.stringify(row)}\n`);
   }
 
-  writeProcessState(state: { status: string; sessionId?: string }): void {
+  writeProcessState(state: object): void {
     const directory = join(this.server.homeDirectory, '.claude/sessions');
     mkdirSync(directory, { recursive: true });
     const content = { sessionId: this.conversationId, statusUpdatedAt: 0, ...state };

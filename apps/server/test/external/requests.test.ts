@@ -76,6 +76,16 @@ test('a force-push forces a prompt at tier medium', async () => {
   expect(output).toMatchObject({ permissionDecision: 'ask' });
 });
 
+test('an action that cannot be stored forces a prompt', async () => {
+  const { server, terminal } = await startRecordedSession();
+  const hookInput = await terminal.playUntil('PreToolUse', 'Write', { isReporting: false });
+  server.services.database.$client.pragma('query_only = ON');
+
+  expect(await terminal.sendHook(hookInput)).toMatchObject({ permissionDecision: 'ask' });
+
+  server.services.database.$client.pragma('query_only = OFF');
+});
+
 test("a prompt from Claude Code's own settings waits for the user although the tier allows the action", async () => {
   const { server, terminal, id } = await startRecordedSession();
   await server.savePolicy({ tier: 'medium' });

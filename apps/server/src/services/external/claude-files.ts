@@ -8,8 +8,12 @@ import { readTextFile } from '../agents/read-text-file';
 
 const processStateSchema = z.object({
   sessionId: z.string(),
-  status: z.string(),
-  statusUpdatedAt: z.number(),
+  status: z.string().default('idle'),
+  statusUpdatedAt: z.number().default(0),
+  /** Present once a copy of the conversation continues in a background process. */
+  parkedJobId: z.string().optional(),
+  /** True for a process that was started in advance, for a later background session. */
+  spare: z.boolean().optional(),
 });
 const subagentMetadataSchema = z.object({ toolUseId: z.string() });
 
@@ -36,7 +40,7 @@ export function getPlansDirectory(transcriptPath: string): string {
 }
 
 /** Reads what `claude agents --json` lists for the process. It is current also when hook calls were missed. */
-export function readProcessState({ pid, transcriptPath }: ExternalProcess) {
+export function readProcessState({ pid, transcriptPath }: Pick<ExternalProcess, 'pid' | 'transcriptPath'>) {
   return readJsonFile(
     join(getConfigDirectory(transcriptPath), 'sessions', `${pid}.json`),
     processStateSchema,

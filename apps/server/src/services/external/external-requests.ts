@@ -11,7 +11,7 @@ import { FAILED_EVALUATION } from '../permissions/action-evaluator';
 import type { PermissionOutcome } from '../permissions/permission-broker';
 import { getPlansDirectory } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
-import type { HookInput, HookOutput } from './hook-input';
+import { createAskOutput, type HookInput, type HookOutput } from './hook-input';
 
 /** A tool call between its PreToolUse hook and its result. */
 interface OpenCall {
@@ -66,17 +66,7 @@ export class ExternalRequests {
     const isTierOnly = decision.requiresApproval && decision.approvalReason === 'tier';
     const isLeftToAgent =
       isTierOnly && autonomy.getPolicy().tier !== 'off' && evaluation !== FAILED_EVALUATION;
-    if (!decision.requiresApproval || isLeftToAgent) {
-      return null;
-    }
-    const permissionDecisionReason = `Pennant asks first: ${description}`;
-    return {
-      hookSpecificOutput: {
-        hookEventName: 'PreToolUse',
-        permissionDecision: 'ask',
-        permissionDecisionReason,
-      },
-    };
+    return decision.requiresApproval && !isLeftToAgent ? createAskOutput(description) : null;
   }
 
   /** A PermissionRequest input has no `tool_use_id`, and another hook may have rewritten its `tool_input`. */
@@ -141,7 +131,7 @@ export class ExternalRequests {
     return call.permissionId ? 'user' : 'agent_settings';
   }
 
-  /** For a request whose hook has exited, so that no answer from the phone can reach Claude Code. */
+  /** Ends the call's hook, if it still waits, and leaves its dialog to the keyboard. */
   expireCall(toolCallId: string): void {
     const call = this.openCalls.get(toolCallId);
     if (call) {

@@ -1,18 +1,23 @@
 import pLimit from 'p-limit';
 
 import type { ExternalProcess } from '../../db/schema/external-sessions';
+import { FAILED_EVALUATION } from '../permissions/action-evaluator';
 import { readProcess } from '../processes/process-table';
+import { raceWithSignal } from '../sessions/runs/race-with-signal';
 import { AgentSettingsRecorder } from './agent-settings-recorder';
+import { readProcessState } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
 import { ExternalSession } from './external-session';
 import { ExternalStore } from './external-store';
-import type { HookCall, HookOutput } from './hook-input';
+import { createAskOutput, type HookCall, type HookOutput } from './hook-input';
 import { HookSocket } from './hook-socket';
 import { SessionHandover } from './session-handover';
 import { TmuxPane } from './tmux-pane';
 
 const RUNNING_POLL_INTERVAL_MS = 250;
 const IDLE_POLL_INTERVAL_MS = 750;
+/** Below the timeout of the PreToolUse hook in the plugin's hooks.json, after which the action is unchecked. */
+const TOOL_CHECK_TIMEOUT_MS = 10_000;
 
 function isProcessAlive(pid: number): boolean {
   try {
@@ -35,7 +40,7 @@ export class ExternalService {
 
   constructor(dependencies: Omit<ExternalDependencies, 'externalStore'>) {
     this.dependencies = { ...dependencies, externalStore: new ExternalStore(dependencies.database) };
-    this.socket = new HookSocket(dependencies, (call) => this.handleHook(call));
+    this.socket = new HookSocket(dependencies, (call) => this.respondToHook(call));
     this.handover = new SessionHandover(this.dependencies);
     this.settings = new AgentSettingsRecorder(this.dependencies);
   }
@@ -60,6 +65,19 @@ export class ExternalService {
     this.dependencies.logger.error({ err: error }, 'following a terminal session failed');
   };
 
+  private async respondToHook(call: HookCall): Promise<HookOutput> {
+    if (call.input.hook_event_name !== 'PreToolUse') {
+      return this.handleHook(call);
+    }
+    try {
+      return await raceWithSignal(this.handleHook(call), AbortSignal.timeout(TOOL_CHECK_TIMEOUT_MS));
+    } catch (error) {
+      // An action that could not be checked may belong to a mandatory category, so it asks.
+      this.logError(error);
+      return createAskOutput(FAILED_EVALUATION.description);
+    }
+  }
+
   private async handleHook(call: HookCall): Promise<HookOutput> {
     const { input } = call;
     if (input.hook_event_name === 'SessionEnd') {
@@ -69,13 +87,24 @@ export class ExternalService {
       });
       return null;
     }
+    const isSpareProcess =
+      input.hook_event_name === 'SessionStart' &&
+      readProcessState({ pid: call.pid, transcriptPath: input.transcript_path })?.spare;
+    if (isSpareProcess) {
+      return null;
+    }
     const session = this.findSession(call) ?? (await this.runExclusive(() => this.attachSession(call)));
     if (!session || this.isStopped) {
       return null;
     }
     this.settings.recordSettings(session.externalProcess.sessionId, input);
-    // Claude Code need not wait for the import of its history.
-    return input.hook_event_name === 'SessionStart' ? null : session.handleHook(call);
+    const output = session.handleHook(call);
+    // These have no output, so Claude Code need not wait behind the import of a long history.
+    if (input.hook_event_name === 'SessionStart' || input.hook_event_name === 'UserPromptSubmit') {
+      output.catch(this.logError);
+      return null;
+    }
+    return output;
   }
 
   private findSession({ input, pid }: HookCall): ExternalSession | undefined {
@@ -150,7 +179,7 @@ export class ExternalService {
 
   /** A process that is killed makes no SessionEnd call. */
   private pollSession(session: ExternalSession): Promise<void> {
-    return isProcessAlive(session.externalProcess.pid)
+    return isProcessAlive(session.externalProcess.pid) && !session.hasMovedToBackground()
       ? session.poll()
       : this.runExclusive(() => this.detachSession(session));
   }

@@ -12,6 +12,7 @@ import { ExternalRequests } from './external-requests';
 import { ExternalTurns } from './external-turns';
 import { FollowUpSender } from './follow-up-sender';
 import type { HookCall, HookInput, HookOutput } from './hook-input';
+import { waitForTerminalInput } from './terminal-device';
 import { TmuxPane } from './tmux-pane';
 import { TranscriptImporter } from './transcript-importer';
 
@@ -60,6 +61,12 @@ export class ExternalSession {
     return (readProcessState(this.externalProcess)?.sessionId ?? this.conversationId) === this.conversationId;
   }
 
+  /** No hook call reports this. The pane then shows the copy, which is another session. */
+  hasMovedToBackground(): boolean {
+    const state = readProcessState(this.externalProcess);
+    return state?.sessionId === this.conversationId && state.parkedJobId !== undefined;
+  }
+
   /** Imports what happened while the server was not following the conversation. */
   async importHistory(): Promise<void> {
     await this.runTask(() => this.importer.importRows('all'));
@@ -79,7 +86,7 @@ export class ExternalSession {
     if (input.hook_event_name === 'PermissionRequest') {
       return this.waitForAnswer(call);
     }
-    return this.runTask(() => this.handleEvent(input));
+    return this.runTask(() => this.handleEvent(call));
   }
 
   async poll(): Promise<void> {
@@ -113,7 +120,7 @@ export class ExternalSession {
     return this.runExclusive(() => (this.isClosed ? null : task()));
   }
 
-  private async handleEvent(input: HookInput): Promise<HookOutput> {
+  private async handleEvent({ input, signal }: HookCall): Promise<HookOutput> {
     if (input.agent_id) {
       this.importer.follower.followSubagent(input.agent_id);
     } else if (input.context_window) {
@@ -129,7 +136,7 @@ export class ExternalSession {
         this.requests.recordCallStart(input.tool_use_id);
         break;
       case 'Stop':
-        return this.handleStop(input);
+        return this.handleStop(input, signal);
       case 'StopFailure':
         await (input.agent_id ? undefined : this.endTurn(toFailedOutcome(input)));
         break;
@@ -155,7 +162,7 @@ export class ExternalSession {
     return this.requests.checkToolUse(input);
   }
 
-  private async waitForAnswer({ input, signal }: HookCall): Promise<HookOutput> {
+  private async waitForAnswer({ input, pid, signal }: HookCall): Promise<HookOutput> {
     const dialog = await this.runTask(async () => {
       const toolCallId = this.requests.findToolCallId(input);
       if (!toolCallId) {
@@ -165,23 +172,35 @@ export class ExternalSession {
       // The keyboard may have answered in the meantime.
       return this.requests.isCallOpen(toolCallId) ? this.requests.openDialog(input, toolCallId) : null;
     });
-    if (dialog) {
-      addAbortListener(signal, () => this.handleHookExit(dialog.toolCallId));
+    if (!dialog) {
+      return null;
     }
-    return dialog?.output ?? null;
+    addAbortListener(signal, () => this.expireRequest(dialog.toolCallId));
+    if (input.agent_id) {
+      // A background subagent's dialog opens only after the hook has ended. So a key press ends it.
+      const inputController = new AbortController();
+      const expireRequest = () => inputController.signal.aborted || this.expireRequest(dialog.toolCallId);
+      waitForTerminalInput(pid, this.dependencies.config.agentEnvironment, inputController.signal).then(
+        expireRequest,
+        expireRequest,
+      );
+      return dialog.output.finally(() => inputController.abort());
+    }
+    return dialog.output;
   }
 
-  /** A denial at the keyboard ends the hook just before its result is written. */
-  private handleHookExit(toolCallId: string): void {
+  /** Waits briefly first, because the result of an answer at the keyboard may be about to be written. */
+  private expireRequest(toolCallId: string): void {
     this.runTask(async () => {
       await this.importer.importUntil(() => !this.requests.isCallOpen(toolCallId));
       this.requests.expireCall(toolCallId);
     }).catch((error: unknown) => this.dependencies.logger.error({ err: error }, 'expiring a request failed'));
   }
 
-  private async handleStop(input: HookInput): Promise<HookOutput> {
+  private async handleStop(input: HookInput, signal: AbortSignal): Promise<HookOutput> {
     await this.importer.waitForFinalText(input.last_assistant_message);
-    const output = this.pane ? null : this.followUps.createStopOutput();
+    // A hook that has timed out would lose the follow-up.
+    const output = this.pane || signal.aborted ? null : this.followUps.createStopOutput();
     // The end of a background subagent starts another turn.
     if (!output && !input.background_tasks.some(({ type }) => type === 'subagent')) {
       await this.endTurn({ status: 'completed' });

@@ -44,3 +44,11 @@ export interface HookCall {
 
 /** Null leaves the event to Claude Code. */
 export type HookOutput = { hookSpecificOutput: { hookEventName: string } & Record<string, unknown> } | null;
+
+/** Makes Claude Code show a permission dialog, whatever its settings say. */
+export function createAskOutput(description: string): HookOutput {
+  const permissionDecisionReason = `Pennant asks first: ${description}`;
+  return {
+    hookSpecificOutput: { hookEventName: 'PreToolUse', permissionDecision: 'ask', permissionDecisionReason },
+  };
+}

@@ -1,13 +1,13 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify, stripVTControlCharacters } from 'node:util';
+import { stripVTControlCharacters } from 'node:util';
 
 import type { ExternalProcess } from '../../db/schema/external-sessions';
 import type { HookCall } from './hook-input';
+import { runProgram } from './run-program';
+import { readTerminalDevice } from './terminal-device';
 
 type PaneAddress = NonNullable<ExternalProcess['tmuxPane']>;
 
-const COMMAND_TIMEOUT_MS = 3000;
 const PROMPT_MARKER = '\u276f';
 const BORDER_CHARACTER = '\u2500';
 /** Claude Code draws the placeholder and the suggested prompt of an empty input field dim. */
@@ -96,25 +96,20 @@ export class TmuxPane {
   }
 
   private async isInForeground(): Promise<boolean> {
-    const [paneDevice, processStatus] = await Promise.all([
+    const [paneDevicePath, device] = await Promise.all([
       this.runTmux(['display-message', '-p', '-t', this.address.paneId, '#{pane_tty}']),
-      this.runProgram('ps', ['-o', 'stat=', '-o', 'tty=', '-p', `${this.pid}`]),
+      readTerminalDevice(this.pid, this.environment),
     ]);
-    const [state = '', device] = processStatus.trim().split(/\s+/);
-    // ps marks the foreground process group with `+`, and a stopped process with `T`.
-    return paneDevice.trim() === `/dev/${device}` && state.includes('+') && !state.includes('T');
+    return paneDevicePath.trim() === device.path && device.isInForeground;
   }
 
   private runTmux(tmuxArguments: string[], input?: string): Promise<string> {
     // Without -u, tmux replaces non-ASCII output when the server has no UTF-8 locale.
-    return this.runProgram('tmux', ['-u', '-S', this.address.socketPath, ...tmuxArguments], input);
-  }
-
-  private async runProgram(program: string, programArguments: string[], input?: string): Promise<string> {
-    const options = { env: this.environment, timeout: COMMAND_TIMEOUT_MS };
-    const execution = promisify(execFile)(program, programArguments, options);
-    // A program that exits early closes its input, and `execution` reports the cause.
-    execution.child.stdin?.on('error', () => {}).end(input);
-    return (await execution).stdout;
+    return runProgram(
+      'tmux',
+      ['-u', '-S', this.address.socketPath, ...tmuxArguments],
+      this.environment,
+      input,
+    );
   }
 }
