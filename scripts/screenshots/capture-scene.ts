@@ -21,15 +21,18 @@ export interface Screenshot {
 
 const STEP_TIMEOUT_MS = 20_000;
 
-/** The size and the scheme never change together: react-native-web misses a scheme change during a resize. */
+/**
+ * The size and the scheme never change together, because react-native-web misses a scheme change during a resize.
+ * The tablet is last, because its layouts remount parts of a screen.
+ */
 const VARIANTS: Variant[] = [
   { name: '390-light', device: 'phone', colorScheme: 'light', fontScale: 1 },
   { name: '390-dark', device: 'phone', colorScheme: 'dark', fontScale: 1 },
-  { name: 'tablet-dark', device: 'tablet', colorScheme: 'dark', fontScale: 1 },
   { name: '320-dark', device: 'smallPhone', colorScheme: 'dark', fontScale: 1 },
   { name: '320-light', device: 'smallPhone', colorScheme: 'light', fontScale: 1 },
-  { name: 'tablet-light', device: 'tablet', colorScheme: 'light', fontScale: 1 },
   { name: '390-large-text', device: 'phone', colorScheme: 'light', fontScale: 2 },
+  { name: 'tablet-light', device: 'tablet', colorScheme: 'light', fontScale: 1 },
+  { name: 'tablet-dark', device: 'tablet', colorScheme: 'dark', fontScale: 1 },
 ];
 
 /** Opens a fresh installation and runs `steps`. The caller closes the page. */
@@ -59,10 +62,8 @@ export async function openScene(
 
 async function captureVariant(page: Page, variant: Variant): Promise<Screenshot> {
   await page.setViewportSize(DEVICES[variant.device]);
+  await page.evaluate((scale) => window.previewControls.setFontScale(scale), variant.fontScale);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
-  if (variant.fontScale !== 1) {
-    await page.evaluate((scale) => window.previewControls.setFontScale(scale), variant.fontScale);
-  }
   await waitUntilSettled(page);
   return { variant, image: await page.screenshot() };
 }

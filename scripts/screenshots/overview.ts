@@ -7,14 +7,14 @@ import { enterDemo, press } from './steps';
 const OVERVIEW_SCREENS = [
   { colorScheme: 'light', steps: [enterDemo] },
   { colorScheme: 'dark', steps: [enterDemo, press('Rebase the payments branch')] },
-  { colorScheme: 'light', steps: [enterDemo, press('Add partial refunds', 'View result', 'src/order.ts')] },
+  { colorScheme: 'light', steps: [enterDemo, press('Add partial refunds', 'View result')] },
   { colorScheme: 'dark', steps: [enterDemo, press('Usage')] },
 ] as const;
 
 const DEVICE_SCALE_FACTOR = 1.25;
 
 const OVERVIEW_STYLE = `
-  body { display: flex; gap: 32px; width: max-content; margin: 0; padding: 40px; background: #D9D2BE; }
+  body { display: flex; align-items: start; gap: 32px; width: max-content; margin: 0; padding: 40px; background: #D9D2BE; }
   img { border: 3px solid #1B1814; border-radius: 56px; }`;
 
 /** The README's picture: four screens of the demo, side by side. */

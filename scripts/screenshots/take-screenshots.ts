@@ -68,12 +68,12 @@ async function writeScene(name: string, steps: Step[]): Promise<string[]> {
 }
 
 try {
+  if (isSelected('overview')) await writeImage(OVERVIEW_PATH, await renderOverview(browser, preview.url));
   await pLimit(availableParallelism()).map(selectedScenes, async ([name, steps]) => {
     const problems = await writeScene(name, steps).catch((error: Error) => [error.message]);
     console.log([name, ...problems].join('\n  '));
     if (problems.length > 0) process.exitCode = 1;
   });
-  if (isSelected('overview')) await writeImage(OVERVIEW_PATH, await renderOverview(browser, preview.url));
 } finally {
   await browser.close();
   await preview.close();

@@ -10,7 +10,6 @@ import { createId, type DemoState } from './demo-state';
 const SUBNET = '192.168.1.0/24';
 const SLEEP_DURATION_MS = 3 * HOUR_MS;
 const NOTE_INTERVAL_MS = 19 * HOUR_MS;
-const SCHEDULED_HOUR = 6;
 
 export function createSampleState(sample: SampleMachine, clock: DemoClock): DemoState {
   const { hostname, os, online, macAddress, homeDirectory } = sample;
@@ -74,15 +73,10 @@ export function createSampleState(sample: SampleMachine, clock: DemoClock): Demo
     recentPrompts: [],
     pushStatus: { iosTransport: null, vapidPublicKey: '', registeredDeviceIds: [], lastDelivery: null },
   };
-  if (sample.scheduledPrompt && repos[0]) {
-    const runAt = moment().add(1, 'day').startOf('day').hour(SCHEDULED_HOUR).toISOString();
-    createSchedule(state, {
-      repo: repos[0].path,
-      prompt: sample.scheduledPrompt,
-      model: 'sonnet',
-      runAt,
-      recurrence: 'daily',
-    });
+  if (sample.schedule && repos[0]) {
+    const { prompt, hour, recurrence } = sample.schedule;
+    const runAt = moment().add(1, 'day').startOf('day').hour(hour).toISOString();
+    createSchedule(state, { repo: repos[0].path, prompt, model: 'sonnet', runAt, recurrence });
   }
   return state;
 }

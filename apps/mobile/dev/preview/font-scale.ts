@@ -43,6 +43,7 @@ Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fo
 
 /** Stands in for the system's text size. Chromium scales the drawn text only under mobile emulation. */
 export function setFontScale(scale: number): void {
+  if (scale === fontScale) return;
   fontScale = scale;
   document.body.style.setProperty('text-size-adjust', `${scale * 100}%`);
   applyFontScaleLimits();

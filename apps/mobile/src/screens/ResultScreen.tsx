@@ -50,7 +50,7 @@ export function ResultScreen({ route }: NativeStackScreenProps<RootStackParamLis
 
   return (
     <Screen
-      maxWidth={SIZES.wideContentWidth}
+      maxWidth={result?.files.length === 0 ? SIZES.contentWidth : SIZES.wideContentWidth}
       header={<CompactHeader title={t('title')} subtitle={session && formatSubtitle(session)} />}
       footer={result && session && <ResultFooter serverId={serverId} session={session} result={result} />}
     >

@@ -1,4 +1,4 @@
-import type { AutonomyPolicy, Machine } from '@pennant/shared';
+import type { AutonomyPolicy, Machine, Recurrence } from '@pennant/shared';
 
 import type { SampleSession } from '../sessions/start-sample-session';
 import { ATTIC_SESSIONS } from './attic-sessions';
@@ -15,8 +15,8 @@ export interface SampleMachine extends Pick<Machine, 'hostname' | 'os' | 'online
   activityFactor: number;
   sessions: SampleSession[];
   notes: SampleNote[];
-  /** Repeats daily in the first repository. */
-  scheduledPrompt?: string;
+  /** Runs in the first repository, from tomorrow. */
+  schedule?: { prompt: string; hour: number; recurrence: Recurrence };
   /** Always allowed in the first repository. */
   allowedCommands: string[];
 }
@@ -34,7 +34,11 @@ export const SAMPLE_MACHINES: SampleMachine[] = [
     sessions: STUDIO_SESSIONS,
     notes: STUDIO_NOTES,
     allowedCommands: ['npx playwright install chromium', 'docker compose up --detach db'],
-    scheduledPrompt: 'Run the full test suite, and fix any test that fails intermittently.',
+    schedule: {
+      prompt: 'Run the full test suite, and fix any test that fails intermittently.',
+      hour: 6,
+      recurrence: 'daily',
+    },
   },
   {
     hostname: 'rack',
@@ -48,7 +52,11 @@ export const SAMPLE_MACHINES: SampleMachine[] = [
     sessions: RACK_SESSIONS,
     notes: RACK_NOTES,
     allowedCommands: ['npm run db:seed'],
-    scheduledPrompt: 'Update the dependencies that have a patch release, and run the tests.',
+    schedule: {
+      prompt: 'Update the dependencies that have a patch release, and run the tests.',
+      hour: 22,
+      recurrence: 'weekly',
+    },
   },
   {
     hostname: 'attic-pi',

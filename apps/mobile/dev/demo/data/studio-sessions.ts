@@ -45,8 +45,8 @@ const checkoutRounding: SampleSession = {
     createEditStep('src/cart.ts', 41, [
       ' export function getTotal(cart: Cart) {',
       '-  return sum(cart.lines.map(roundLine));',
-      '+  const subtotal = Decimal.sum(...cart.lines.map(getAmount));',
-      '+  return subtotal.times(1 + taxRate).toDecimalPlaces(2);',
+      '+  const net = Decimal.sum(...amounts);',
+      '+  return net.times(1 + rate).toDP(2);',
       ' }',
     ]),
     createTaskStep('Running the tests'),

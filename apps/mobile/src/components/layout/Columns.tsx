@@ -17,5 +17,5 @@ export function Columns({ start, end }: { start: ReactNode; end: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl, rowGap: SPACING.section },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_COLUMN_WIDTH, gap: SPACING.section },
+  column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH, maxWidth: '100%', gap: SPACING.section },
 });

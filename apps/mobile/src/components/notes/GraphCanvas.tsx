@@ -133,6 +133,6 @@ export function GraphCanvas({ layout, colorByProject, selectedNode, onSelect }: 
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, minHeight: 300, overflow: 'hidden' },
+  canvas: { flex: 1, minHeight: 240, overflow: 'hidden' },
   controls: { position: 'absolute', top: 0, right: 0 },
 });

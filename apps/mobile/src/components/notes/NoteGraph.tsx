@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NoteItem } from '../../hooks/use-note-search';
 import { getChartColor } from '../../theme/chart-color';
@@ -23,6 +24,7 @@ interface NoteGraphProps {
 export function NoteGraph({ matches, recentItems, openedKey, onOpen }: NoteGraphProps) {
   const { t } = useTranslation('notes');
   const { chartColors } = useTheme();
+  const insets = useSafeAreaInsets();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const items = useMemo(() => selectGraphItems(matches, recentItems), [matches, recentItems]);
   const layout = useMemo(() => createGraphLayout(items), [items]);
@@ -44,7 +46,11 @@ export function NoteGraph({ matches, recentItems, openedKey, onOpen }: NoteGraph
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      // Beside a note, no tab bar lies between the graph and the home indicator.
+      contentContainerStyle={[
+        styles.content,
+        openedKey !== undefined && { paddingBottom: insets.bottom + SPACING.md },
+      ]}
     >
       <GraphCanvas
         layout={layout}

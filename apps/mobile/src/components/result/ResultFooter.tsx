@@ -58,14 +58,9 @@ export function ResultFooter({ serverId, session, result }: ResultFooterProps) {
             variant="secondary"
             label={t(session.archivedAt === null ? 'followUp' : 'viewTranscript')}
             onPress={() => navigation.navigate('Session', { serverId, sessionId: session.id }, { pop: true })}
-            style={styles.button}
           />
           {primaryControl && (
-            <Button
-              {...primaryControl}
-              isPending={push.isPending || openPullRequest.isPending}
-              style={styles.button}
-            />
+            <Button {...primaryControl} isPending={push.isPending || openPullRequest.isPending} />
           )}
         </ButtonRow>
       </View>
@@ -109,5 +104,4 @@ export function ResultFooter({ serverId, session, result }: ResultFooterProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   buttons: { flex: 1 },
-  button: { paddingHorizontal: SPACING.sm },
 });

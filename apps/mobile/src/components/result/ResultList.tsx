@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   header: {
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
 });

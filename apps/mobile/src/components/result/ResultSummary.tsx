@@ -31,7 +31,7 @@ function GradeBadge({ grade, result: { testEvidence, findings } }: { grade: stri
         onPress={() => setIsSheetOpen(true)}
         style={styles.grade}
       >
-        <View style={styles.gradeCircle}>
+        <View style={[styles.gradeCircle, testEvidence?.outcome === 'failed' && styles.failingGrade]}>
           <Text variant="screenTitle" color="onPrimary">
             {grade}
           </Text>
@@ -74,9 +74,11 @@ export function ResultSummary({ result }: { result: RunResult }) {
             <LineCounts variant="screenTitle" {...sumLineCounts(result.files)} />
           </>
         )}
-        <Text variant="secondary" color={outcome === 'failed' ? 'danger' : 'textTertiary'}>
-          {t(`evidence.${outcome}`)}
-        </Text>
+        {(fileCount > 0 || outcome !== 'none') && (
+          <Text variant="secondary" color={outcome === 'failed' ? 'danger' : 'textTertiary'}>
+            {t(`evidence.${outcome}`)}
+          </Text>
+        )}
       </View>
       {result.grade !== undefined && <GradeBadge grade={result.grade} result={result} />}
     </BracketCard>
@@ -92,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     paddingHorizontal: SPACING.xs,
   },
+  failingGrade: { backgroundColor: colors.danger },
   gradeCircle: {
     alignItems: 'center',
     justifyContent: 'center',

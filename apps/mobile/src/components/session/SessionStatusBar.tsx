@@ -8,6 +8,7 @@ import { ContextBar } from '../ui/ContextBar';
 import { SessionStatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
+const NO_BREAK_SPACE = '\u00a0';
 /** Estimates, in points: a character of the details, and everything else in the bar with the label shown. */
 const CHARACTER_WIDTH = 5.9;
 const FIXED_CONTENT_WIDTH = 252;
@@ -21,7 +22,7 @@ export function SessionStatusBar({ session }: { session: Session }) {
     session.gateEnabled && t('gateOn'),
     session.launchSource === 'external' && t('fromTerminal'),
   ]
-    .filter(Boolean)
+    .flatMap((detail) => (detail ? detail.replace(/ /g, NO_BREAK_SPACE) : []))
     .join(' · ');
   const hasContextLabel = FIXED_CONTENT_WIDTH + details.length * CHARACTER_WIDTH <= width / fontScale;
 
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  details: { flexGrow: 1, flexBasis: 100 },
+  details: { flexGrow: 1, flexBasis: 100, marginLeft: 2 },
 });

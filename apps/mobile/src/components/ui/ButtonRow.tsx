@@ -1,17 +1,19 @@
-import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { SPACING } from '../../theme/metrics';
 
-/** Buttons of equal width side by side, stacked at large text sizes. */
+/** Buttons of equal width and height side by side, stacked at large text sizes. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
       {Children.map(
         children,
-        (button) => button && <View style={!isLargeText && styles.cell}>{button}</View>,
+        (button) =>
+          isValidElement<ViewProps>(button) &&
+          cloneElement(button, { style: [!isLargeText && styles.cell, button.props.style] }),
       )}
     </View>
   );
@@ -20,5 +22,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  cell: { flex: 1, paddingHorizontal: SPACING.sm },
 });

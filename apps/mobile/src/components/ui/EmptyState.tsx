@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  text: { maxWidth: 360, textAlign: 'center' },
+  text: { maxWidth: 320, textAlign: 'center' },
   action: { marginTop: SPACING.xs },
 });
