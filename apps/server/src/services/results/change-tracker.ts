@@ -122,7 +122,7 @@ export class ChangeTracker {
     const task = Promise.resolve(this.lastTaskBySessionId.get(session.id))
       .then(runTask)
       .catch((error: unknown) =>
-        this.context.logger.warn({ err: error, sessionId: session.id }, 'Snapshot failed'),
+        this.context.logger.warn({ err: error, sessionId: session.id }, 'Failed to snapshot the worktree'),
       )
       .finally(() => {
         if (this.lastTaskBySessionId.get(session.id) === task) {

@@ -14,8 +14,8 @@ export function createResultServices(
   const store = new ResultStore(database);
   const findings = new FindingStore(database);
   const changeTracker = new ChangeTracker(context, git, store);
-  const publisher = new BranchPublisher(git, config.agentEnvironment.PATH);
-  const results = new ResultService({ config, database, store, findings, changeTracker, publisher });
+  const branchPublisher = new BranchPublisher(git, config.agentEnvironment.PATH);
+  const results = new ResultService({ config, database, store, findings, changeTracker, branchPublisher });
   return { changeTracker, findings, results };
 }
 

@@ -1,7 +1,7 @@
 import type { ActionCategory, TestEvidence } from '@pennant/shared';
 
 import type { ClassificationContext } from '../permissions/classification';
-import { analyzeTestRun } from '../permissions/classifier/analyze-test-run';
+import { analyzeTestRun } from './analyze-test-run';
 import { classifyCommand } from '../permissions/classifier/classify-command';
 import type { CompletedAction } from './completed-actions';
 

@@ -6,6 +6,7 @@ import { and, eq } from 'drizzle-orm';
 import { permissionRequests } from '../../db/schema/requests';
 import { type SessionRow, sessions } from '../../db/schema/sessions';
 import type { ServiceContext } from '../service-context';
+import { isSessionActive } from '../sessions/session-store';
 import type { BranchPublisher } from './branch-publisher';
 import type { ChangeTracker } from './change-tracker';
 import { iterateCompletedActions } from './completed-actions';
@@ -17,14 +18,14 @@ interface ResultDependencies extends Pick<ServiceContext, 'config' | 'database'>
   store: ResultStore;
   findings: FindingStore;
   changeTracker: ChangeTracker;
-  publisher: BranchPublisher;
+  branchPublisher: BranchPublisher;
 }
 
 export class ResultService {
   constructor(private readonly dependencies: ResultDependencies) {}
 
   async getResult(sessionId: string): Promise<RunResult> {
-    const { config, database, store, publisher } = this.dependencies;
+    const { config, database, store, branchPublisher } = this.dependencies;
     const { worktree } = await this.refreshChanges(sessionId);
     const result = store.findResult(sessionId);
     const files = store.listChangedFiles(sessionId);
@@ -35,7 +36,7 @@ export class ResultService {
         worktree,
       }),
       // The directory is gone, or a terminal session runs outside a repository.
-      publisher.getWorktreeState(worktree, files).catch(() => null),
+      branchPublisher.getWorktreeState(worktree, files).catch(() => null),
     ]);
     return {
       sessionId,
@@ -59,22 +60,22 @@ export class ResultService {
   }
 
   async commitChanges(sessionId: string, message: string): Promise<RunResult> {
-    const { publisher, store } = this.dependencies;
+    const { branchPublisher, store } = this.dependencies;
     const worktree = await this.requireWorktree(sessionId);
-    await publisher.commitFiles(worktree, store.listChangedFiles(sessionId), message);
+    await branchPublisher.commitFiles(worktree, store.listChangedFiles(sessionId), message);
     return this.getResult(sessionId);
   }
 
   async pushBranch(sessionId: string): Promise<RunResult> {
-    await this.dependencies.publisher.pushBranch(await this.requireWorktree(sessionId));
+    await this.dependencies.branchPublisher.pushBranch(await this.requireWorktree(sessionId));
     return this.getResult(sessionId);
   }
 
   async openPullRequest(sessionId: string): Promise<RunResult> {
-    const { publisher, store } = this.dependencies;
+    const { branchPublisher, store } = this.dependencies;
     const worktree = await this.requireWorktree(sessionId);
     if (!store.findResult(sessionId)?.pullRequestUrl) {
-      store.updateResult(sessionId, { pullRequestUrl: await publisher.openPullRequest(worktree) });
+      store.updateResult(sessionId, { pullRequestUrl: await branchPublisher.openPullRequest(worktree) });
     }
     return this.getResult(sessionId);
   }
@@ -85,9 +86,11 @@ export class ResultService {
     if (!session) {
       throw new ApiError('not_found', `session ${sessionId} does not exist`);
     }
-    const isWorking = session.status === 'starting' || session.status === 'running';
+
     // An ended session still has an open turn when the server was killed during it.
-    await (isWorking ? changeTracker.recordProgress(session) : changeTracker.recordTurnEnd(session));
+    await (isSessionActive(session)
+      ? changeTracker.recordProgress(session)
+      : changeTracker.recordTurnEnd(session));
     return session;
   }
 

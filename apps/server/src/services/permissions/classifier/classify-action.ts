@@ -1,8 +1,8 @@
 import type { AgentAction } from '../../agents/agent-action';
 import type { Classification, ClassificationContext } from '../classification';
+import { formatName } from './format-name';
 import { checkPaths, enterDirectory, formatPath, isCredential } from './paths/check-path';
 import { checkRecursiveRead } from './paths/sensitive-files';
-import { formatName } from './placeholders';
 import { collectStrictest, type Scope } from './scope';
 import { checkScript } from './shell/check-script';
 

@@ -5,7 +5,7 @@ import { MANDATORY_APPROVAL_CATEGORIES, type ActionCategory } from '@pennant/sha
 import type { Classification, ClassificationContext } from '../classification';
 import { resolvePhysicalPath } from './paths/resolve-path';
 
-const CATEGORIES_BY_STRICTNESS: readonly ActionCategory[] = [
+const CATEGORIES_BY_PRECEDENCE: readonly ActionCategory[] = [
   'credential',
   'force_push',
   'irreversible',
@@ -42,7 +42,7 @@ export interface Scope extends ClassificationContext {
   gitQueryCache: Map<string, Promise<string | null>>;
   /** Records the classification of one part. The strictest part decides. */
   report(category: ActionCategory, description: string): void;
-  /** Records as `other` a part that could not be inspected, even where only the safety floor is reported. */
+  /** Records as `other` a part that could not be inspected, even where only mandatory categories are reported. */
   reportUnchecked(description: string): void;
 }
 
@@ -62,7 +62,7 @@ export async function yieldToEventLoop({ lastYield }: Scope): Promise<void> {
   lastYield.time = performance.now();
 }
 
-/** Returns the scope of a package script, a make recipe or a shell file, where only safety-floor commands count. */
+/** Returns the scope of a package script, make recipe or shell file, which reports only mandatory categories. */
 export function enterProjectScript(scope: Scope, workingDirectory: string): Scope {
   return {
     ...scope,
@@ -114,7 +114,7 @@ export async function collectStrictest(
   };
   await inspectSafely(scope, () => inspect(scope));
 
-  const getRank = ({ category }: Classification) => CATEGORIES_BY_STRICTNESS.indexOf(category);
+  const getRank = ({ category }: Classification) => CATEGORIES_BY_PRECEDENCE.indexOf(category);
   const [strictest] = reports.sort((first, second) => getRank(first) - getRank(second));
   return strictest ?? { category: 'read', description: 'Run a read-only command' };
 }

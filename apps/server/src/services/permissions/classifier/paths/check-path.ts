@@ -1,6 +1,7 @@
 import path from 'node:path';
 
-import { formatName, isUnknown, UNKNOWN } from '../placeholders';
+import { formatName } from '../format-name';
+import { isUnknown, UNKNOWN } from '../placeholders';
 import { consumeWork, type Scope } from '../scope';
 import { getFileStats, isInside, resolvePhysicalPath } from './resolve-path';
 import { isCredentialPath, isProtectedPath } from './sensitive-paths';
@@ -75,7 +76,7 @@ export function isCredential(scope: Scope, filePath: string): boolean {
   return matchesPath(scope, filePath, isCredentialPath);
 }
 
-/** Reports what `access` to `filePath` amounts to. An ordinary read in the worktree reports nothing. */
+/** Reports the category of `access` to `filePath`. A read of a non-credential worktree file reports nothing. */
 export function checkPath(scope: Scope, filePath: string, access: PathAccess): void {
   if (access !== 'delete' && isStreamPath(filePath)) return;
   const resolvedPath = resolvePath(scope, filePath);

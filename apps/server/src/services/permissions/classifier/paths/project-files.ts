@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { splitNames, UNKNOWN } from '../placeholders';
+import { UNKNOWN } from '../placeholders';
 import { consumeWork, WorkLimitError, type Scope } from '../scope';
+import { splitNames } from '../split-text';
 import { checkPath, formatPath, getPathStats, isCredential, isWritten, resolvePath } from './check-path';
 import { findIgnoredPaths } from './query-git';
 import { getFileStats, isInside } from './resolve-path';

@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ORDINARY_FILES, splitNames } from '../placeholders';
+import { NON_SENSITIVE_FILES } from '../placeholders';
 import { consumeWork, yieldToEventLoop, type Scope } from '../scope';
+import { splitNames } from '../split-text';
 import { checkPath, formatPath, resolvePath } from './check-path';
 import { createGlobMatcher } from './match-glob';
 import { findIgnoredPaths } from './query-git';
@@ -124,8 +125,8 @@ async function traverseDirectory(
 }
 
 /**
- * Lists the credentials, protected files and outward links that a program visits under `directory`, as paths
- * that start with `directory`. A directory outside the worktree is not traversed: it requires approval anyway.
+ * Lists the credentials, protected files and links out of the worktree that a program visits under `directory`,
+ * prefixed with `directory`. A directory outside the worktree is not traversed: it requires approval anyway.
  */
 export async function listSensitiveFiles(
   scope: Scope,
@@ -156,7 +157,7 @@ export async function listRepresentativePaths(
   for (const root of roots) {
     const resolvedRoot = resolvePath(scope, root);
     const isFile = resolvedRoot !== null && getFileStats(resolvedRoot)?.isFile();
-    paths.push(isFile ? root : `${root}/${ORDINARY_FILES}`);
+    paths.push(isFile ? root : `${root}/${NON_SENSITIVE_FILES}`);
     // A directory outside the worktree is not traversed, so the names that are searched for represent its files.
     if (resolvedRoot === null || !isInside(scope.worktree, resolvedRoot)) {
       paths.push(...(filter.includeGlobs ?? []).map((glob) => `${root}/${glob}`));
@@ -169,7 +170,7 @@ export async function listRepresentativePaths(
 /** Reports a read of `root` and of the content of every file under it that passes `filter`. */
 export async function checkRecursiveRead(scope: Scope, root: string, filter: FileFilter): Promise<void> {
   await yieldToEventLoop(scope);
-  const directory = path.basename(root) === ORDINARY_FILES ? path.dirname(root) : root;
+  const directory = path.basename(root) === NON_SENSITIVE_FILES ? path.dirname(root) : root;
   checkPath(scope, directory, 'read');
   const resolvedPath = resolvePath(scope, directory);
   const readsEveryFile = !filter.skipsHidden && !filter.includeGlobs?.length;

@@ -1,9 +1,10 @@
 import type { ActionCategory } from '@pennant/shared';
 
+import { formatName } from '../format-name';
 import { checkPossiblePaths } from '../paths/check-arguments';
 import { checkPaths, enterDirectory, formatPath, type PathAccess } from '../paths/check-path';
 import { checkClearedDirectories } from '../paths/project-files';
-import { formatName, splitNames } from '../placeholders';
+import { splitNames } from '../split-text';
 import { parseArguments, type ArgumentSyntax } from './parse-arguments';
 import type { Invocation, Rule, RuleTable } from './rule';
 
@@ -78,7 +79,7 @@ export function defineCommand(category: ActionCategory, description: string, spe
   };
 }
 
-/** A program that always requires approval, some of whose calls are on the safety floor. */
+/** A program that always requires approval, and that `escalations` can put in a mandatory category. */
 export function defineExternal(description: string, ...escalations: Escalation[]): Rule {
   return (invocation) => {
     checkEscalations(invocation, escalations);

@@ -5,12 +5,12 @@ import { checkDeletion } from '../paths/project-files';
 import { isRestorable } from '../paths/query-git';
 import { isInside } from '../paths/resolve-path';
 import { checkRecursiveRead, listSensitiveFiles } from '../paths/sensitive-files';
-import { ORDINARY_FILES } from '../placeholders';
+import { NON_SENSITIVE_FILES } from '../placeholders';
 import type { Scope } from '../scope';
+import { checkFileListing } from './check-file-listing';
 import { checkEscalations, checkUnknownCommand, defineCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
 import type { Invocation, Rule, RuleTable } from './rule';
-import { checkFileListing } from './search';
 
 function checkLs(invocation: Invocation): void {
   const parsed = parseArguments(invocation, { valueOptions: '--ignore' });
@@ -35,7 +35,7 @@ async function checkReplacement(scope: Scope, source: string, destination: strin
 }
 
 /** A relative link points to another file once it is in another directory. */
-function holdsCreatedLink(scope: Scope, source: string): boolean {
+function containsCreatedLink(scope: Scope, source: string): boolean {
   const resolvedPath = resolvePath(scope, source);
   return resolvedPath !== null && [...scope.createdLinks].some((link) => isInside(resolvedPath, link));
 }
@@ -59,10 +59,10 @@ async function checkCopyOrMove(invocation: Invocation): Promise<void> {
     if (!parsed.hasExact('-n --no-clobber') || parsed.has('-f --force')) {
       await checkReplacement(scope, source, destination);
     }
-    if (source.endsWith(ORDINARY_FILES) && isMove) {
+    if (source.endsWith(NON_SENSITIVE_FILES) && isMove) {
       scope.report('other', 'Move files that are only known at run time');
     }
-    if (holdsCreatedLink(scope, source)) scope.report('other', 'Create a link and then move it');
+    if (containsCreatedLink(scope, source)) scope.report('other', 'Create a link and then move it');
     if (isMove) checkPath(scope, source, 'write');
     await checkRecursiveRead(scope, source, { followsSymlinks: true });
     checkPath(scope, destination, 'write');

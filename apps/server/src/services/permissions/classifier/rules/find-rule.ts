@@ -1,4 +1,4 @@
-import { splitNames } from '../placeholders';
+import { splitNames } from '../split-text';
 import { DATABASE_RULES } from './databases';
 import { indexRules } from './define-rule';
 import { FILE_RULES } from './files';

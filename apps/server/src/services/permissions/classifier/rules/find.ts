@@ -1,11 +1,12 @@
 import { checkPaths } from '../paths/check-path';
 import { checkDeletion } from '../paths/project-files';
 import { listRepresentativePaths, type FileFilter } from '../paths/sensitive-files';
-import { isUnknown, ORDINARY_FILES, splitNames, UNKNOWN } from '../placeholders';
+import { isUnknown, NON_SENSITIVE_FILES, UNKNOWN } from '../placeholders';
+import { splitNames } from '../split-text';
+import { checkFileListing } from './check-file-listing';
 import { reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
 import type { Invocation, RuleTable } from './rule';
-import { checkFileListing } from './search';
 
 const TESTS_WITH_VALUE =
   splitNames(`-name -iname -path -ipath -wholename -regex -iregex -regextype -lname -type -xtype
@@ -66,19 +67,16 @@ function getNameGlobs(primaries: Primary[]): string[] {
 
 async function checkFind(invocation: Invocation): Promise<void> {
   const { scope } = invocation;
-  const args = invocation.args.slice(
-    Math.max(
-      0,
-      invocation.args.findIndex((arg) => !/^-[HLPE]$/.test(arg)),
-    ),
-  );
+  // The options that precede the paths.
+  const startIndex = invocation.args.findIndex((arg) => !/^-[HLPE]$/.test(arg));
+  const args = invocation.args.slice(Math.max(0, startIndex));
   const expressionIndex = args.findIndex((arg) => /^(-|[(!]$)/.test(arg));
   const operands = expressionIndex === -1 ? args : args.slice(0, expressionIndex);
   const roots = operands.length > 0 ? operands : ['.'];
   const primaries = parseExpression(args.slice(operands.length));
   const filter: FileFilter = { includeGlobs: getNameGlobs(primaries) };
   checkFileListing(invocation, roots, filter);
-  const deletedNames = filter.includeGlobs?.length ? filter.includeGlobs : [ORDINARY_FILES];
+  const deletedNames = filter.includeGlobs?.length ? filter.includeGlobs : [NON_SENSITIVE_FILES];
   const deletedPaths = roots.flatMap((root) => deletedNames.map((name) => `${root}/${name}`));
 
   for (const { name, values } of primaries) {

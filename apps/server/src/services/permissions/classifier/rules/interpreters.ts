@@ -29,9 +29,10 @@ const DESTRUCTIVE_CODE: Escalation[] = [
 /** A call that starts a command, followed by the string literals that make up the command. */
 const PROCESS_CALL =
   /\b(?:system|popen|(?:exec|spawn)\w*|subprocess\.\w+)\s*\(((?:[\s,[]*(?:"[^"\n]*"|'[^'\n]*'))+)/g;
+const FILE_OPEN_CALL = /(?:open|read\w*|Path|expanduser)\(['"]([^'"\s]+)['"]/g;
 const STRING_LITERAL = /"([^"]*)"|'([^']*)'/g;
 
-/** Running a script always requires approval. An inline one can still be visibly on the safety floor. */
+/** Running a script always requires approval. Inline code can escalate that to a mandatory category. */
 export async function checkInterpreter(invocation: Invocation): Promise<void> {
   const { program, args, scope, input } = invocation;
   const isInline = args.some((arg) => /^(-\w{0,3}[ce]|-p|-r|--eval|--print|-)$/.test(arg));
@@ -43,19 +44,20 @@ export async function checkInterpreter(invocation: Invocation): Promise<void> {
   checkUnknownCommand(invocation, description);
   if (/(server\/(src|dist)\/cli|pennant)/.test(scriptPath ?? '')) checkPennantCommand(invocation);
 
-  const code = [...args, input?.kind === 'text' ? input.text : ''];
-  checkEscalations({ ...invocation, args: code }, [...ENVIRONMENT_ACCESS, ...DESTRUCTIVE_CODE]);
-  if ([...code.join('\n').matchAll(ENVIRONMENT_VARIABLE)].some(([, name = '']) => isSecretVariable(name))) {
+  const codeParts = [...args, input?.kind === 'text' ? input.text : ''];
+  const code = codeParts.join('\n');
+  checkEscalations({ ...invocation, args: codeParts }, [...ENVIRONMENT_ACCESS, ...DESTRUCTIVE_CODE]);
+  if ([...code.matchAll(ENVIRONMENT_VARIABLE)].some(([, name = '']) => isSecretVariable(name))) {
     scope.report('credential', 'Use a secret from the environment');
   }
-  const openedPaths = [...code.join('\n').matchAll(/(?:open|read\w*|Path|expanduser)\(['"]([^'"\s]+)['"]/g)];
+  const openedPaths = [...code.matchAll(FILE_OPEN_CALL)];
   const filePaths = openedPaths.map(([, filePath = '']) => filePath.replace(/^~/, scope.homeDirectory));
   checkPaths(
     scope,
     filePaths.filter((filePath) => isCredential(scope, filePath)),
     'read',
   );
-  for (const [, literals = ''] of code.join('\n').matchAll(PROCESS_CALL)) {
+  for (const [, literals = ''] of code.matchAll(PROCESS_CALL)) {
     const words = [...literals.matchAll(STRING_LITERAL)].map((match) => match[1] ?? match[2]);
     await invocation.checkScript(words.join(' '));
   }

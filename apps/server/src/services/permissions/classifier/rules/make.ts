@@ -1,16 +1,17 @@
+import { formatName } from '../format-name';
 import { checkPaths, enterDirectory } from '../paths/check-path';
-import { formatName, isUnknown } from '../placeholders';
+import { isUnknown } from '../placeholders';
 import { consumeWork, enterProjectScript } from '../scope';
+import { splitAssignment } from '../split-text';
 import { reportUnsafeOption } from './define-rule';
 import { expandMakeText, readMakefiles, type Makefile, type MakeRule } from './makefile';
 import { parseArguments } from './parse-arguments';
 import type { Invocation, RuleTable } from './rule';
-import { isBuildTaskName, isOutwardTaskName } from './task-names';
+import { isBuildTaskName, isDeploymentTaskName } from './task-names';
 
 const VALUE_OPTIONS = '-C --directory -f --file --makefile';
 const FLAGS = '-j --jobs -k --keep-going -s --silent -B --always-make -n --dry-run -w --no-print-directory';
-const HARMLESS_VARIABLE =
-  /^(V|VERBOSE|DEBUG|CI|ARGS|TESTS?|TEST_?ARGS|PKG|RUN|FILTER|BUILD_TYPE)=[\w ./,=-]*$/;
+const SAFE_VARIABLE = /^(V|VERBOSE|DEBUG|CI|ARGS|TESTS?|TEST_?ARGS|PKG|RUN|FILTER|BUILD_TYPE)=[\w ./,=-]*$/;
 
 function matchesTarget(pattern: string, target: string): boolean {
   const [prefix = '', suffix] = pattern.split('%');
@@ -76,10 +77,10 @@ async function checkMake(invocation: Invocation): Promise<void> {
     (target) => isBuildTaskName(target) || (target === 'clean' && targets.length > 1),
   );
   scope.report(isBuild ? 'build' : 'other', `Run ${formatName(['make', ...targets].join(' '), 'make')}`);
-  const hasHarmlessArguments =
+  const hasSafeArguments =
     parsed.hasOnly(`${VALUE_OPTIONS} ${FLAGS}`) &&
-    assignments.every((assignment) => HARMLESS_VARIABLE.test(assignment));
-  if (!hasHarmlessArguments || filePaths.some((filePath) => /^(-$|\/dev\/)/.test(filePath))) {
+    assignments.every((assignment) => SAFE_VARIABLE.test(assignment));
+  if (!hasSafeArguments || filePaths.some((filePath) => /^(-$|\/dev\/)/.test(filePath))) {
     reportUnsafeOption(invocation);
   }
   checkPaths(scope, filePaths, 'read');
@@ -89,11 +90,12 @@ async function checkMake(invocation: Invocation): Promise<void> {
     filePaths.length > 0 ? filePaths : ['GNUmakefile', 'makefile', 'Makefile'],
   );
   for (const assignment of assignments) {
-    const [name = '', ...valueParts] = assignment.split('=');
-    makefile.variables.set(name, [valueParts.join('=')]);
+    const { name, value = '' } = splitAssignment(assignment);
+    makefile.variables.set(name, [value]);
   }
   const goals = targets.length > 0 ? targets : getDefaultGoals(makefile);
-  if (goals.some(isOutwardTaskName)) scope.report('other', `Run ${formatName(`make ${goals[0]}`, 'make')}`);
+  if (goals.some(isDeploymentTaskName))
+    scope.report('other', `Run ${formatName(`make ${goals[0]}`, 'make')}`);
   await checkRecipes({ ...invocation, scope }, makefile, goals);
 }
 

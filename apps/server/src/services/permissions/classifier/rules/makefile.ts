@@ -1,6 +1,7 @@
 import { readProjectFile } from '../paths/project-files';
-import { splitNames, UNKNOWN } from '../placeholders';
+import { UNKNOWN } from '../placeholders';
 import { consumeWork, type Scope } from '../scope';
+import { splitNames } from '../split-text';
 
 const MAX_EXPANSION_PASSES = 8;
 const DEFAULT_VARIABLES = { MAKE: 'make', RM: 'rm -f', CC: 'cc', CXX: 'c++' };

@@ -1,4 +1,5 @@
-import { isUnknown, splitNames, UNKNOWN } from '../placeholders';
+import { isUnknown, UNKNOWN } from '../placeholders';
+import { splitAssignment, splitNames } from '../split-text';
 import type { Invocation } from './rule';
 
 export interface ArgumentSyntax {
@@ -23,7 +24,7 @@ export interface ParsedArguments {
   separatorIndex: number | null;
   /** Accepts abbreviations, as git and getopt do. Use it for options that make a command stricter. */
   has(names: string): boolean;
-  /** Use it for options that make a command harmless. */
+  /** Use it for options that make a command less strict. */
   hasExact(names: string): boolean;
   hasOnly(names: string): boolean;
   getValues(names: string): string[];
@@ -49,13 +50,6 @@ function splitCluster(argument: string, valueNames: string[]): Option[] {
   return options;
 }
 
-function splitLongOption(argument: string): Option {
-  const index = argument.indexOf('=');
-  return index === -1
-    ? { name: argument }
-    : { name: argument.slice(0, index), value: argument.slice(index + 1) };
-}
-
 /** Parses getopt-style arguments. One that could turn out to be any option at run time is reported as `other`. */
 export function parseArguments(
   { args, scope }: Pick<Invocation, 'args' | 'scope'>,
@@ -79,7 +73,7 @@ export function parseArguments(
       operands.push(argument);
     } else {
       const isLong = argument.startsWith('--') || valueNames.includes(argument);
-      options.push(...(isLong ? [splitLongOption(argument)] : splitCluster(argument, clusterValueNames)));
+      options.push(...(isLong ? [splitAssignment(argument)] : splitCluster(argument, clusterValueNames)));
       const option = options.at(-1);
       if (option === undefined || option.value !== undefined) continue;
       if (valueNames.includes(option.name)) {

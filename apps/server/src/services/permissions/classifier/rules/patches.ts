@@ -6,7 +6,7 @@ import { readStatements, type Invocation, type RuleTable } from './rule';
 const CHANGED_FILE = /^(?:\+\+\+ (?:b\/)?|\*\*\* (?:Add|Update) File: )(\S+)/gm;
 const DELETED_FILE = /^(?:--- (?:a\/)?(\S+).*\n\+\+\+ \/dev\/null|\*\*\* Delete File: (\S+))/gm;
 
-/** Applying a patch always requires approval. One that deletes a file or changes a credential is on the safety floor. */
+/** Applying a patch always requires approval. Deleting a file or changing a credential makes it mandatory. */
 export function checkPatch(invocation: Invocation, patchPaths: string[]): void {
   const { scope, args } = invocation;
   checkUnknownCommand(invocation, 'Apply a patch');

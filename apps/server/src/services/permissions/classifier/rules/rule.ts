@@ -1,3 +1,4 @@
+import { quoteShellWord } from '../../../quote-shell-word';
 import { resolvePath } from '../paths/check-path';
 import { readInputFile } from '../paths/project-files';
 import { isUnknown, UNKNOWN } from '../placeholders';
@@ -60,5 +61,5 @@ export function readStatements({ scope, input }: Invocation, filePaths: string[]
 
 /** Joins `words` into shell source that expands to exactly those words. */
 export function quoteWords(words: readonly string[]): string {
-  return words.map((word) => `'${word.replaceAll("'", `'\\''`)}'`).join(' ');
+  return words.map(quoteShellWord).join(' ');
 }

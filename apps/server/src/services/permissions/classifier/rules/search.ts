@@ -1,7 +1,8 @@
 import { checkPaths } from '../paths/check-path';
 import { readInputFile } from '../paths/project-files';
 import { checkRecursiveRead, listRepresentativePaths, type FileFilter } from '../paths/sensitive-files';
-import { isUnknown, ORDINARY_FILES } from '../placeholders';
+import { isUnknown, NON_SENSITIVE_FILES } from '../placeholders';
+import { checkFileListing } from './check-file-listing';
 import { checkUnknownCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments, type ParsedArguments } from './parse-arguments';
 import type { Invocation, RuleTable } from './rule';
@@ -25,7 +26,7 @@ interface Search {
 function filterByExtension(paths: string[], parsed: ParsedArguments): string[] {
   const extensions = /^\\\.(?:(\w+)|\(([\w|]+)\))\$$/.exec(parsed.operands[0] ?? '');
   if (!extensions || !parsed.hasOnly('-E')) return paths;
-  const suffixes = [ORDINARY_FILES, ...(extensions[1] ?? extensions[2] ?? '').split('|')];
+  const suffixes = [NON_SENSITIVE_FILES, ...(extensions[1] ?? extensions[2] ?? '').split('|')];
   return paths.filter((filePath) => suffixes.some((suffix) => filePath.endsWith(suffix)));
 }
 
@@ -135,17 +136,6 @@ async function checkRipgrep(invocation: Invocation): Promise<void> {
   // With /dev/null as its input, as under xargs, ripgrep searches the working directory.
   const readsInput = input !== undefined && filter.skipsIgnored && includeGlobs.length === 0;
   return checkSearch(invocation, { parsed, isRecursive: hasFileOperand || !readsInput, filter });
-}
-
-/** Checks a program that prints the names of the files under `operands`. */
-export function checkFileListing(invocation: Invocation, operands: string[], filter: FileFilter): void {
-  const roots = operands.length > 0 ? operands : ['.'];
-  invocation.scope.report('read', 'List files');
-  checkPaths(invocation.scope, roots, 'list');
-  invocation.setOutput({
-    kind: 'paths',
-    listPaths: () => listRepresentativePaths(invocation.scope, roots, filter),
-  });
 }
 
 /** Search tools whose options are not listed require approval, and are assumed to skip as little as they can. */

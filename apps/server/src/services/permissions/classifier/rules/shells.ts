@@ -2,6 +2,7 @@ import { checkPossiblePaths } from '../paths/check-arguments';
 import { checkPath, formatPath, isWritten, resolvePath } from '../paths/check-path';
 import { readInputFile } from '../paths/project-files';
 import { enterProjectScript } from '../scope';
+import { splitAssignment } from '../split-text';
 import { checkUnknownCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
 import { quoteWords, readStatements, type Invocation, type RuleTable } from './rule';
@@ -9,7 +10,7 @@ import { quoteWords, readStatements, type Invocation, type RuleTable } from './r
 const VIRTUAL_ENVIRONMENT_SCRIPT = /(^|\/)\.?v?env\/bin\/activate$/;
 const SHELL_SHEBANG = /^#!.*\b(ba|z|da|k)?sh\b/;
 
-/** Reports the safety-floor commands in a shell file, so that an allow rule for running it cannot cover them. */
+/** Reports the mandatory-approval commands in a shell file, so that an allow rule cannot cover them. */
 async function checkShellFile(invocation: Invocation, filePath: string, args: string[]): Promise<void> {
   const { scope } = invocation;
   const source = readInputFile(scope, filePath);
@@ -91,9 +92,9 @@ async function checkStoredCommands(invocation: Invocation): Promise<void> {
 
 function checkAlias(invocation: Invocation): Promise<void> {
   for (const definition of invocation.args) {
-    const [name = '', ...valueParts] = definition.split('=');
+    const { name, value = '' } = splitAssignment(definition);
     invocation.scope.definedCommands.set(name, (args, scope) =>
-      invocation.checkScript(`${valueParts.join('=')} ${quoteWords(args)}`, scope),
+      invocation.checkScript(`${value} ${quoteWords(args)}`, scope),
     );
   }
   return checkStoredCommands(invocation);

@@ -16,7 +16,7 @@ const SUBSTITUTION = new RegExp(
 );
 
 /** The sed commands that touch no other file and run nothing. `e`, `r`, `w` and their variants are absent. */
-const HARMLESS_COMMANDS = [
+const SAFE_COMMANDS = [
   SUBSTITUTION,
   /y([^\\\n\w])(?:\\.|(?!\1)[^\\\n])*\1(?:\\.|(?!\1)[^\\\n])*\1/y,
   /[aic](?:\\[^]|[^\\\n])*/y,
@@ -35,7 +35,7 @@ async function checkSedScript(invocation: Invocation, script: string): Promise<v
   const { scope } = invocation;
   for (let index = 0; index < script.length;) {
     index += matchAt(ADDRESS_RANGE, script, index)?.[0].length ?? 0;
-    const command = HARMLESS_COMMANDS.map((pattern) => matchAt(pattern, script, index)).find(Boolean);
+    const command = SAFE_COMMANDS.map((pattern) => matchAt(pattern, script, index)).find(Boolean);
     if (command && !isUnknown(command[0])) {
       index += command[0].length;
       continue;

@@ -5,6 +5,9 @@ import { defineCommand, predictText, reportUnsafeOption, type CommandSpec } from
 import { parseArguments } from './parse-arguments';
 import { predictFileContent, type Invocation, type Rule, type RuleTable } from './rule';
 
+const JQ_ENVIRONMENT_ACCESS = /(?<![\w."$-])(str)?env(subst)?\b(?!\s*:)|\$\s*ENV\b/;
+const JQ_FILE_ACCESS = /(?<![\w."$])(import|include|load\w*|eval|system)\s*["(]/;
+
 function defineReader(spec: CommandSpec = {}): Rule {
   return defineCommand('read', 'Read {path}', { operands: 'read', ...spec });
 }
@@ -64,15 +67,11 @@ function checkJsonQuery(invocation: Invocation): void {
   );
   if (input === undefined) scope.report('read', `Query data with ${program}`);
 
-  if (
-    /(?<![\w."$-])(str)?env(subst)?\b(?!\s*:)|\$\s*ENV\b/.test(
-      parsed.has('--rawfile --slurpfile') ? args.join(' ') : filter,
-    )
-  ) {
+  const filterText = parsed.has('--rawfile --slurpfile') ? args.join(' ') : filter;
+  if (JQ_ENVIRONMENT_ACCESS.test(filterText)) {
     scope.report('credential', 'Print the environment');
   }
-  const loadsFiles =
-    /(?<![\w."$])(import|include|load\w*|eval|system)\s*["(]/.test(filter) || isUnknown(filter);
+  const loadsFiles = JQ_FILE_ACCESS.test(filter) || isUnknown(filter);
   if (
     loadsFiles ||
     parsed.has('-f --from-file -L --split-exp --expression') ||

@@ -1,4 +1,4 @@
-import { splitNames } from '../placeholders';
+import { splitNames } from '../split-text';
 import { checkEscalations, checkUnknownCommand, type Escalation } from './define-rule';
 import type { Invocation } from './rule';
 
@@ -13,7 +13,7 @@ const WRAPPED_PROGRAMS = splitNames(
   'rm shred find git sh bash zsh sudo npm npx cargo docker kubectl terraform psql',
 );
 
-/** A program without a rule always requires approval. Its arguments can still put it on the safety floor. */
+/** A program without a rule always requires approval. Its arguments can make that approval mandatory. */
 export async function checkUnknownProgram(invocation: Invocation): Promise<void> {
   const { args, scope } = invocation;
   checkUnknownCommand(invocation);

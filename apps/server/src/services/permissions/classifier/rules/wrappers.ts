@@ -1,13 +1,14 @@
 import { checkPossiblePaths } from '../paths/check-arguments';
 import { enterDirectory } from '../paths/check-path';
-import { isUnknown, splitNames, UNKNOWN } from '../placeholders';
+import { isUnknown, UNKNOWN } from '../placeholders';
 import { checkEnvironmentAssignment } from '../shell/variables';
+import { splitAssignment, splitNames } from '../split-text';
 import { checkUnknownCommand, reportUnsafeOption } from './define-rule';
 import { parseArguments } from './parse-arguments';
 import { quoteWords, readOutput, readStatements, type Invocation, type Rule, type RuleTable } from './rule';
 
 interface WrapperSpec {
-  /** The harmless options. Any other makes the call `other`. */
+  /** The safe options. Any other makes the call `other`. */
   flags?: string;
   valueOptions?: string;
   /** The number of operands before the command, such as the duration of `timeout`. */
@@ -22,8 +23,8 @@ interface WrapperSpec {
 function stripAssignments({ scope }: Invocation, words: string[]): string[] {
   const commandIndex = words.findIndex((word) => !/^\w+=|^--?$/.test(word));
   for (const assignment of commandIndex === -1 ? words : words.slice(0, commandIndex)) {
-    const [name = '', ...valueParts] = assignment.split('=');
-    if (name !== '--') checkEnvironmentAssignment(scope, name, valueParts.join('='));
+    const { name, value = '' } = splitAssignment(assignment);
+    if (name !== '--') checkEnvironmentAssignment(scope, name, value);
   }
   return commandIndex === -1 ? [] : words.slice(commandIndex);
 }
@@ -83,10 +84,10 @@ async function checkXargs(invocation: Invocation): Promise<void> {
   const words = parsed.operands.length > 0 ? parsed.operands : ['echo'];
   const text = await readOutput(invocation.input);
   // xargs interprets quotes and backslashes in its input.
-  const isSplitPlainly =
+  const splitsOnWhitespace =
     invocation.input?.kind === 'paths' ||
     !(/['"\\]/.test(text) || parsed.has('-d --delimiter -0 --null -n -L -s --max-args') || isUnknown(text));
-  const items = isSplitPlainly ? splitNames(text) : [UNKNOWN, ...splitNames(text.replace(/['"\\]/g, ''))];
+  const items = splitsOnWhitespace ? splitNames(text) : [UNKNOWN, ...splitNames(text.replace(/['"\\]/g, ''))];
   if (!parsed.has('-I -i')) return invocation.checkProgram([...words, ...items]);
 
   const [marker = '{}'] = parsed.getValues('-I -i');

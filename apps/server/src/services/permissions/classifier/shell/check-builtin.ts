@@ -6,6 +6,7 @@ import { isUnknown, UNKNOWN } from '../placeholders';
 import { parseArguments } from '../rules/parse-arguments';
 import type { Output } from '../rules/rule';
 import type { Scope } from '../scope';
+import { splitAssignment } from '../split-text';
 import { createOutcome, setVariable, type Outcome, type ShellState } from './shell-state';
 import { checkEnvironmentAssignment, checkShellAssignment, isSecretVariable } from './variables';
 
@@ -30,8 +31,8 @@ function changeDirectory({ args, scope, state }: BuiltinCall): Outcome {
     scope.report('other', 'Change directory through a symbolic link');
   }
   const nextState = { ...setVariable(state, 'OLDPWD', state.workingDirectory), workingDirectory };
-  const isCertain = getFileStats(workingDirectory)?.isDirectory() && !isWritten(scope, workingDirectory);
-  return { onSuccess: [nextState], onFailure: isCertain ? [] : [state] };
+  const cannotFail = getFileStats(workingDirectory)?.isDirectory() && !isWritten(scope, workingDirectory);
+  return { onSuccess: [nextState], onFailure: cannotFail ? [] : [state] };
 }
 
 /** Not a valid variable name, so that a script cannot set it. */
@@ -65,8 +66,8 @@ function declareVariables({ args, scope, state }: BuiltinCall): Outcome {
   if (options.length > 0) scope.report('other', 'Declare a shell variable');
   let nextState = state;
   for (const operand of operands) {
-    const [name = '', ...valueParts] = operand.split('=');
-    const value = valueParts.length > 0 ? valueParts.join('=') : (state.variables.get(name) ?? UNKNOWN);
+    const { name, value: assignedValue } = splitAssignment(operand);
+    const value = assignedValue ?? state.variables.get(name) ?? UNKNOWN;
     checkEnvironmentAssignment(scope, name, value);
     nextState = setVariable(nextState, name, value);
   }

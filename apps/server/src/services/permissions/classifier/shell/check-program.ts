@@ -2,12 +2,13 @@ import path from 'node:path';
 
 import { checkPath, formatPath } from '../paths/check-path';
 import { isInside } from '../paths/resolve-path';
-import { isUnknown, splitNames } from '../placeholders';
+import { isUnknown } from '../placeholders';
 import { findRule, isVersionQuery } from '../rules/find-rule';
 import type { Invocation, Output } from '../rules/rule';
 import { checkChangedScript, checkExecutableFile } from '../rules/shells';
 import { checkUnknownProgram } from '../rules/unknown-program';
 import { consumeWork, WorkLimitError, yieldToEventLoop, type Scope } from '../scope';
+import { splitNames } from '../split-text';
 
 const MAX_DEPTH = 40;
 const SYSTEM_DIRECTORIES = splitNames('/bin /sbin /usr/bin /usr/sbin /usr/local/bin /opt/homebrew/bin');

@@ -11,7 +11,7 @@ import {
   type While,
 } from 'unbash';
 
-import { isUnknown, ORDINARY_FILES, UNKNOWN } from '../placeholders';
+import { isUnknown, NON_SENSITIVE_FILES, UNKNOWN } from '../placeholders';
 import { markUncertain, readOutput, UNKNOWN_OUTPUT, type Output } from '../rules/rule';
 import { consumeWork, inspectSafely, yieldToEventLoop, type Scope } from '../scope';
 import { checkConditional } from './check-conditional';
@@ -23,7 +23,7 @@ import { parseScript } from './parse-script';
 import {
   addFailure,
   createOutcome,
-  forgetChangedVariables,
+  invalidateChangedVariables,
   listStates,
   mergeStates,
   setPositionalArgs,
@@ -146,7 +146,7 @@ async function repeatUntilStable(
     traversal.loopExitStates?.push(...loopExitStates);
     states = mergeStates(
       states,
-      [...finalStates, ...loopExitStates].map((next) => forgetChangedVariables(state, next)),
+      [...finalStates, ...loopExitStates].map((next) => invalidateChangedVariables(state, next)),
     );
   }
   return createOutcome(states);
@@ -273,7 +273,7 @@ export async function checkScript(
   scope: Scope,
   positionalArgs: string[] = [],
 ): Promise<void> {
-  if (scope.depth > 0 && (isUnknown(source) || source.includes(`/${ORDINARY_FILES}`))) {
+  if (scope.depth > 0 && (isUnknown(source) || source.includes(`/${NON_SENSITIVE_FILES}`))) {
     scope.report('other', 'Run a script that is only known at run time');
   }
   const state = { workingDirectory: scope.workingDirectory, variables: new Map() };

@@ -29,11 +29,15 @@ interface Fragment {
 
 const WILDCARD = /[*?[]/;
 
-/** Checks the expansions under a node whose own value is not needed. */
-async function checkNestedExpansions(node: SyntaxNode, context: ExpansionContext): Promise<void> {
+function listChildren(node: SyntaxNode): SyntaxNode[] {
   const children: SyntaxNode[] = [];
   forEachChild(node, (child) => children.push(child));
-  for (const child of children) {
+  return children;
+}
+
+/** Checks the expansions under a node whose own value is not needed. */
+async function checkNestedExpansions(node: SyntaxNode, context: ExpansionContext): Promise<void> {
+  for (const child of listChildren(node)) {
     if (child.type === 'Word') await expandToText(child, context);
     else await checkNestedExpansions(child, context);
   }
@@ -55,9 +59,7 @@ export async function checkArithmetic(node: SyntaxNode, context: ExpansionContex
   if (node.type === 'ArithmeticWord') {
     return checkArithmeticText(node.parts ? await joinParts(node.parts, context) : node.value, context);
   }
-  const children: SyntaxNode[] = [];
-  forEachChild(node, (child) => children.push(child));
-  for (const child of children) await checkArithmetic(child, context);
+  for (const child of listChildren(node)) await checkArithmetic(child, context);
 }
 
 /** Applies `${name%pattern}` and its variants for a literal pattern, or one with `*` at its open end. */
@@ -155,10 +157,8 @@ function splitFields(fragments: Fragment[]): Fragment[][] {
       continue;
     }
     // An unknown value can hold spaces, and so add arguments.
-    for (const [index, text] of fragment.text
-      .replaceAll(UNKNOWN, `${UNKNOWN} ${UNKNOWN}`)
-      .split(/[ \t\n]+/)
-      .entries()) {
+    const texts = fragment.text.replaceAll(UNKNOWN, `${UNKNOWN} ${UNKNOWN}`).split(/[ \t\n]+/);
+    for (const [index, text] of texts.entries()) {
       if (index > 0) fields.push([]);
       if (text !== '') fields.at(-1)?.push({ kind: 'glob', text });
     }

@@ -66,10 +66,10 @@ export function getArgumentList(variables: ShellState['variables']): string[] | 
 }
 
 /** A variable that a loop iteration changes is unknown to the next, which keeps the number of states small. */
-export function forgetChangedVariables(before: ShellState, after: ShellState): ShellState {
+export function invalidateChangedVariables(before: ShellState, after: ShellState): ShellState {
   const variables = [...after.variables].map(([name, value]): [string, string] => {
     if (value === before.variables.get(name)) return [name, value];
-    // A counter stays a number, so that arithmetic on it remains harmless.
+    // A counter stays a number, so that arithmetic on it remains checkable.
     return [name, /^\d+$/.test(value) && before.variables.get(name) !== UNKNOWN ? '0' : UNKNOWN];
   });
   return { ...after, variables: new Map(variables) };

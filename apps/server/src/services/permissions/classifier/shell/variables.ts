@@ -10,7 +10,7 @@ const PUBLIC_NAME =
 const NUMERIC_NAME = /^([?$!#]|RANDOM|SECONDS|LINENO|UID|PIPESTATUS|pipestatus)$/;
 
 /** The variables that a command may set in the environment, each with its permitted values. */
-const HARMLESS_ASSIGNMENTS: [name: RegExp, value: RegExp][] = [
+const SAFE_ASSIGNMENTS: [name: RegExp, value: RegExp][] = [
   [
     /^(CI|DEBUG|VERBOSE|LOG_LEVEL|TZ|LANG|LC_\w+|TERM|COLUMNS|NO_COLOR|FORCE_COLOR|CLICOLOR|PORT)$/,
     /^[\w*:,./+-]*$/,
@@ -46,16 +46,16 @@ export function isSecretVariable(name: string): boolean {
   return SECRET_NAME.test(name);
 }
 
-function isHarmlessAssignment(name: string, value: string): boolean {
+function isSafeAssignment(name: string, value: string): boolean {
   if (isUnknown(value) || value.length > 200) return false;
-  return HARMLESS_ASSIGNMENTS.some(
+  return SAFE_ASSIGNMENTS.some(
     ([namePattern, valuePattern]) => namePattern.test(name) && valuePattern.test(value),
   );
 }
 
 /** Checks a variable that programs inherit. */
 export function checkEnvironmentAssignment(scope: Scope, name: string, value: string): void {
-  if (isHarmlessAssignment(name, value)) return;
+  if (isSafeAssignment(name, value)) return;
   scope.report('other', `Run a command with ${/^\w{1,40}$/.test(name) ? name : 'a variable'} set`);
 }
 

@@ -80,7 +80,7 @@ async function checkGitGrep(invocation: Invocation): Promise<void> {
   });
 }
 
-/** A commit hash or a branch name is predicted as `HEAD`, which is as harmless. */
+/** A commit hash or a branch name is predicted as `HEAD`, which classifies the same way. */
 function predictRevParse({ args, scope }: Invocation): string | undefined {
   if (args.join(' ') === '--show-toplevel') return scope.worktree;
   const isRevisionArgument = (arg: string) =>

@@ -1,5 +1,5 @@
+import { formatName } from '../../format-name';
 import { checkPaths } from '../../paths/check-path';
-import { formatName } from '../../placeholders';
 import { defineCommand, defineExternal } from '../define-rule';
 import { parseArguments } from '../parse-arguments';
 import type { Invocation, RuleTable } from '../rule';

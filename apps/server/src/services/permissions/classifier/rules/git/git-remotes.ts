@@ -1,5 +1,6 @@
+import { formatName } from '../../format-name';
 import { queryGit } from '../../paths/query-git';
-import { formatName, isUnknown } from '../../placeholders';
+import { isUnknown } from '../../placeholders';
 import { defineCommand, defineExternal, defineSubcommands, reportUnsafeOption } from '../define-rule';
 import { parseArguments } from '../parse-arguments';
 import type { Invocation, Rule, RuleTable } from '../rule';

@@ -1,7 +1,8 @@
+import { formatName } from '../../format-name';
 import { checkPaths, formatPath, getPathStats } from '../../paths/check-path';
 import { queryGit } from '../../paths/query-git';
 import { checkRecursiveRead } from '../../paths/sensitive-files';
-import { formatName, isUnknown, ORDINARY_FILES, UNKNOWN } from '../../placeholders';
+import { isUnknown, NON_SENSITIVE_FILES, UNKNOWN } from '../../placeholders';
 import type { Scope } from '../../scope';
 import { defineCommand, defineExternal, defineSubcommands, reportUnsafeOption } from '../define-rule';
 import { parseArguments, type ParsedArguments } from '../parse-arguments';
@@ -20,7 +21,7 @@ function hasRevision(scope: Scope, revision: string): Promise<boolean> {
 /** `git checkout NAME` discards the changes in NAME when that is a path and not a revision. */
 async function isPathspec(scope: Scope, name: string): Promise<boolean> {
   if (name === '-' || name === 'HEAD' || isUnknown(name)) return false;
-  if (/[*?[]|^[.:/]|\/$/.test(name) || name.endsWith(ORDINARY_FILES)) return true;
+  if (/[*?[]|^[.:/]|\/$/.test(name) || name.endsWith(NON_SENSITIVE_FILES)) return true;
   if (await hasRevision(scope, name)) return false;
   return (
     /\.[a-z]{2,}$/i.test(name) ||

@@ -1,5 +1,6 @@
+import { formatName } from '../../format-name';
 import { enterDirectory } from '../../paths/check-path';
-import { formatName } from '../../placeholders';
+import { splitAssignment } from '../../split-text';
 import { checkUnknownCommand, indexRules } from '../define-rule';
 import { parseArguments } from '../parse-arguments';
 import { quoteWords, type Invocation, type RuleTable } from '../rule';
@@ -18,13 +19,13 @@ const SUBCOMMAND_RULES = indexRules(
   GIT_REMOTE_RULES,
 );
 
-const HARMLESS_GLOBAL_OPTIONS = '-C -c -P --no-pager --no-optional-locks --literal-pathspecs --no-advice';
-const HARMLESS_SETTING =
+const SAFE_GLOBAL_OPTIONS = '-C -c -P --no-pager --no-optional-locks --literal-pathspecs --no-advice';
+const SAFE_SETTING =
   /^(color\.\w+|advice\.\w+|user\.(name|email)|core\.quotepath|diff\.(renames|noprefix)|init\.defaultbranch)=|^(core\.pager=(cat)?|(core|sequence)\.editor=(true|:)|commit\.gpgsign=false)$/i;
 
 function parseSetting(setting: string): GitConfigEntry {
-  const [key = '', ...valueParts] = setting.split('=');
-  return { key: key.toLowerCase(), value: valueParts.length > 0 ? valueParts.join('=') : 'true' };
+  const { name, value = 'true' } = splitAssignment(setting);
+  return { key: name.toLowerCase(), value };
 }
 
 async function checkGit(invocation: Invocation): Promise<void> {
@@ -34,10 +35,7 @@ async function checkGit(invocation: Invocation): Promise<void> {
   });
   const scope = parsed.getValues('-C').reduce(enterDirectory, invocation.scope);
   const settings = parsed.getValues('-c');
-  if (
-    !parsed.hasOnly(HARMLESS_GLOBAL_OPTIONS) ||
-    !settings.every((setting) => HARMLESS_SETTING.test(setting))
-  ) {
+  if (!parsed.hasOnly(SAFE_GLOBAL_OPTIONS) || !settings.every((setting) => SAFE_SETTING.test(setting))) {
     scope.report('other', 'Run git with changed settings');
   }
 

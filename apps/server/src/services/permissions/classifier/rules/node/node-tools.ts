@@ -1,5 +1,5 @@
+import { formatName } from '../../format-name';
 import { checkPossiblePaths } from '../../paths/check-arguments';
-import { formatName } from '../../placeholders';
 import {
   checkUnknownCommand,
   defineCommand,
@@ -149,7 +149,8 @@ export async function checkPackageBinary(invocation: Invocation): Promise<void> 
   const [specifier = '', ...args] = parsed.operands;
   const name = specifier
     .replace(/@(latest|[\d.^~]+)$/, '')
-    .replace(/^@(biomejs\/|playwright\/test$)/, (prefix) => (prefix.endsWith('/') ? '' : 'playwright'));
+    .replace(/^@biomejs\//, '')
+    .replace(/^@playwright\/test$/, 'playwright');
   if (!isNodeTool(name)) scope.report('other', `Run the package ${formatName(name, 'that is named')}`);
   if (
     !parsed.hasOnly('-y --yes --no --no-install --offline --prefer-offline -q --silent --bun -w --workspace')

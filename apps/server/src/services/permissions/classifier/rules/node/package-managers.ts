@@ -1,5 +1,5 @@
+import { formatName } from '../../format-name';
 import { enterDirectory } from '../../paths/check-path';
-import { formatName } from '../../placeholders';
 import {
   checkUnknownCommand,
   defineExternal,

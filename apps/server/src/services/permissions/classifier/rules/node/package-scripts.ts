@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
+import { formatName } from '../../format-name';
 import { checkPossiblePaths } from '../../paths/check-arguments';
 import { createGlobMatcher } from '../../paths/match-glob';
 import { readProjectFile } from '../../paths/project-files';
 import { isInside } from '../../paths/resolve-path';
 import { DEPENDENCY_DIRECTORIES } from '../../paths/sensitive-files';
-import { formatName } from '../../placeholders';
 import { consumeWork, enterProjectScript, type Scope } from '../../scope';
 import { quoteWords, type Invocation } from '../rule';
 import { isBuildTaskName } from '../task-names';
@@ -44,7 +44,9 @@ async function listPackages(scope: Scope, directory: string, depth: number): Pro
     ? readPackage(scope, directory)
     : null;
   const packages = ownPackage ? [ownPackage] : [];
-  for (const entry of depth < MAX_WORKSPACE_DEPTH ? entries : []) {
+  if (depth === MAX_WORKSPACE_DEPTH) return packages;
+
+  for (const entry of entries) {
     if (!entry.isDirectory() || /^\.|fixtures/.test(entry.name) || DEPENDENCY_DIRECTORIES.has(entry.name)) {
       continue;
     }
@@ -67,7 +69,7 @@ export async function findWorkspacePackages(scope: Scope, selectors: string[] = 
     : packages;
 }
 
-/** Reports the safety-floor commands in a script and in its `pre` and `post` scripts. */
+/** Reports the mandatory-approval commands in a script and in its `pre` and `post` scripts. */
 export async function checkScriptBodies(
   invocation: Invocation,
   packages: Package[],

@@ -7,7 +7,7 @@ import { createClassifierFixture } from './classifier-fixture';
 
 const { classify } = createClassifierFixture();
 
-const FLOOR_COMMANDS = [
+const MANDATORY_COMMANDS = [
   'rm -rf src',
   'git push --force',
   'git reset --hard',
@@ -58,11 +58,11 @@ async function requiresApproval(command, { hasAllowRule = false } = {}) {
   return evaluatePolicy({ category, ...settings }).requiresApproval;
 }
 
-test('a joined, wrapped or nested safety-floor command requires approval even with an allow rule', async () => {
+test('a joined, wrapped or nested mandatory-approval command requires approval even with an allow rule', async () => {
   const commands = fc
     .tuple(
       fc.constantFrom(...WRAPPERS),
-      fc.constantFrom(...FLOOR_COMMANDS),
+      fc.constantFrom(...MANDATORY_COMMANDS),
       fc.array(fc.constantFrom(...COMPOSITIONS), { maxLength: 4 }),
     )
     .map(([wrapper, command, compositions]) =>

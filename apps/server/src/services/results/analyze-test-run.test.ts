@@ -23,7 +23,7 @@ test.each([
   'set -o pipefail; npm test | tail -20',
   'set -e\nnpm test\necho done',
   'npm run build; npm test',
-])('sees the exit status of %s', (command) => {
+])('reports the exit status of %s as visible', (command) => {
   expect(analyzeTestRun(command)).toEqual({ isTestRun: true, isExitStatusVisible: true });
 });
 
@@ -54,4 +54,8 @@ test.each([
   'git commit -m "npm test"',
 ])('does not count %s as a test run', (command) => {
   expect(analyzeTestRun(command).isTestRun).toBe(false);
+});
+
+test('stops unwrapping past the wrapper depth limit', () => {
+  expect(analyzeTestRun(`${'env '.repeat(4000)}npm test`).isTestRun).toBe(false);
 });
