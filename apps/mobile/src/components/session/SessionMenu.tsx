@@ -9,7 +9,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServerMutation } from '../../hooks/use-server-mutation';
@@ -45,7 +45,13 @@ interface SessionMenuProps {
   onArchived: () => void;
 }
 
-export function SessionMenu({ serverId, session, machineName, onArchived }: SessionMenuProps) {
+/** Memoized, so that a transcript event does not render its sheets again. */
+export const SessionMenu = memo(function SessionMenu({
+  serverId,
+  session,
+  machineName,
+  onArchived,
+}: SessionMenuProps) {
   const { t } = useTranslation(['session', 'common']);
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<SessionAction | 'menu' | null>(null);
@@ -139,4 +145,4 @@ export function SessionMenu({ serverId, session, machineName, onArchived }: Sess
       />
     </>
   );
-}
+});

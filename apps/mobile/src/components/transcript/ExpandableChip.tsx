@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { css, type CSSStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -15,6 +15,11 @@ import { useRowExpansion } from './transcript-context';
 
 const EXPAND_DURATION_MS = 180;
 const MAX_TARGET_LENGTH = 200;
+/** Animating the height would lay out the virtualized list on every frame. */
+const BODY_KEYFRAMES = css.keyframes({
+  from: { opacity: 0, transform: [{ translateY: -SPACING.sm }] },
+  to: { opacity: 1, transform: [{ translateY: 0 }] },
+});
 
 interface ExpandableChipProps {
   rowKey: string;
@@ -39,16 +44,13 @@ export function ExpandableChip({
 }: ExpandableChipProps) {
   const styles = useStyles();
   const [isExpanded, toggleExpansion] = useRowExpansion(rowKey);
-  const progress = useSharedValue(isExpanded ? 1 : 0);
-  useEffect(() => {
-    progress.set(withTiming(isExpanded ? 1 : 0, { duration: EXPAND_DURATION_MS }));
-  }, [isExpanded, progress]);
-  const chevronStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 180}deg` }] }));
-  // Animating the height would lay out the virtualized list on every frame.
-  const bodyStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (progress.get() - 1) * SPACING.sm }],
-  }));
+  const durationMs = useReducedMotion() ? 0 : EXPAND_DURATION_MS;
+  const chevronStyle: CSSStyle<ViewStyle> = {
+    transform: [{ rotate: isExpanded ? '180deg' : '0deg' }],
+    transitionProperty: 'transform',
+    transitionDuration: durationMs,
+  };
+  const bodyStyle: CSSStyle<ViewStyle> = { animationName: BODY_KEYFRAMES, animationDuration: durationMs };
 
   return (
     <View style={styles.chip}>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { type CSSStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from './Text';
 
 const TRACK_WIDTH = 44;
+const FILL_DURATION_MS = 300;
 const NEARLY_FULL_PERCENT = 80;
 
 /** `label` is the accessible name, for a bar that measures something other than the context. */
@@ -14,7 +15,11 @@ export function ContextBar({ percent, label }: { percent: number; label?: string
   const { t } = useTranslation();
   const styles = useStyles();
   const roundedPercent = Math.round(Math.min(100, Math.max(0, percent)));
-  const fillStyle = useAnimatedStyle(() => ({ width: withTiming((TRACK_WIDTH * roundedPercent) / 100) }));
+  const fillStyle: CSSStyle<ViewStyle> = {
+    width: (TRACK_WIDTH * roundedPercent) / 100,
+    transitionProperty: 'width',
+    transitionDuration: useReducedMotion() ? 0 : FILL_DURATION_MS,
+  };
 
   return (
     <View

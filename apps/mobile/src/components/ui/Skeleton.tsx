@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -15,18 +14,14 @@ interface SkeletonProps {
 
 export function Skeleton({ width = '100%', height = 14, style }: SkeletonProps) {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Animated.View
       style={[
         { width, height, borderRadius: RADIUS.chip, backgroundColor: colors.surfaceMuted },
         style,
-        pulseStyle,
+        !isMotionReduced && animations.pulse,
       ]}
     />
   );
@@ -47,5 +42,14 @@ export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
     </View>
   );
 }
+
+const animations = css.create({
+  pulse: {
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+    animationDuration: 800,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+});
 
 const styles = StyleSheet.create({ row: { gap: SPACING.sm, padding: SPACING.lg } });

@@ -1,11 +1,4 @@
-import { useEffect } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ColorName } from '../../theme/colors';
@@ -21,14 +14,10 @@ interface SpinnerProps {
 /** Decorative: the control that contains it reports `aria-busy`. It stands still under reduced motion. */
 export function Spinner({ size = 18, color = 'textSecondary' }: SpinnerProps) {
   const { colors } = useTheme();
-  const angle = useSharedValue(0);
-  useEffect(() => {
-    angle.set(withRepeat(withTiming(360, { duration: ROTATION_DURATION_MS, easing: Easing.linear }), -1));
-  }, [angle]);
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View aria-hidden style={rotationStyle}>
+    <Animated.View aria-hidden style={!isMotionReduced && animations.rotation}>
       <Svg
         width={size}
         height={size}
@@ -43,3 +32,12 @@ export function Spinner({ size = 18, color = 'textSecondary' }: SpinnerProps) {
     </Animated.View>
   );
 }
+
+const animations = css.create({
+  rotation: {
+    animationName: { from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } },
+    animationDuration: ROTATION_DURATION_MS,
+    animationTimingFunction: 'linear',
+    animationIterationCount: 'infinite',
+  },
+});
