@@ -53,6 +53,7 @@ export async function openScene(
     }
     // A phone has no pointer that hovers over the last control pressed.
     await page.mouse.move(0, 0);
+    await waitUntilSettled(page);
     return page;
   } catch (error) {
     await page.close();

@@ -11,10 +11,10 @@ export function createImageElement(image: Buffer): string {
   return `<img src="data:image/png;base64,${image.toString('base64')}">`;
 }
 
-/** Renders an HTML document into a PNG of its own size. */
+/** Renders an HTML fragment into a PNG of its own size. */
 export async function renderHtml(browser: Browser, html: string): Promise<Buffer> {
   const page = await browser.newPage({ viewport: { width: 1, height: 1 } });
-  await page.setContent(html);
+  await page.setContent(`<!doctype html>${html}`);
   const image = await page.screenshot({ fullPage: true });
   await page.close();
   return image;

@@ -4,7 +4,7 @@ export const LONG_NAME = 'customer-facing-checkout-and-subscription-platform';
 export const LONG_PATH = `packages/${LONG_NAME}/src/features/international-tax/calculate-regional-surcharges.ts`;
 export const LONG_TITLE =
   'Investigate why multi-currency subscription invoices are off by one cent after a mid-cycle plan change';
-export const LONG_COMMAND = `docker run --rm --volume "$PWD":/workspace --workdir /workspace node:22 npx vitest run ${LONG_PATH} --coverage --reporter verbose && ${'npm run build && '.repeat(8)}npm publish`;
+const LONG_COMMAND = `docker run --rm --volume "$PWD":/workspace --workdir /workspace node:22 npx vitest run ${LONG_PATH} --coverage --reporter verbose && ${'npm run build && '.repeat(8)}npm publish`;
 
 export function lengthenSession(session: Session): Session {
   return {

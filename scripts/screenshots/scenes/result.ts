@@ -6,6 +6,7 @@ import {
   press,
   type Scenes,
   scrollToEnd,
+  switchToTablet,
 } from '../steps';
 import { LONG_PATH, LONG_TITLE } from './long-content';
 
@@ -13,6 +14,7 @@ const openResult = press('Add partial refunds', 'View result');
 
 export const RESULT_SCENES: Scenes = {
   result: [enterDemo, openResult],
+  'result-split': [switchToTablet, enterDemo, openResult],
   'result-diff': [enterDemo, openResult, press('src/refund.ts'), scrollToEnd],
   'result-grade': [enterDemo, openResult, press('Grade')],
   'result-commit': [enterDemo, openResult, press('Commit')],

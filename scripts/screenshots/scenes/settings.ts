@@ -24,6 +24,18 @@ export const SETTINGS_SCENES: Scenes = {
 
   server: [enterDemo, openServer],
   'server-end': [connectServers, openServer, scrollToEnd],
+  'server-push': [
+    changeResponse('getAutonomy', (policy) => ({ ...policy, pushAllowlist: ['demo-phone'] })),
+    changeResponse('getPushStatus', (status) => ({
+      ...status,
+      iosTransport: 'apns',
+      registeredDeviceIds: ['demo-phone'],
+      lastDelivery: { at: new Date().toISOString(), error: null },
+    })),
+    connectServers,
+    openServer,
+    scrollToEnd,
+  ],
   'server-try-command': [
     enterDemo,
     openServer,

@@ -34,7 +34,7 @@ export function createSampleState(sample: SampleMachine, clock: DemoClock): Demo
     devices: [
       {
         id: 'demo-phone',
-        name: 'This phone',
+        name: 'Personal phone',
         createdAt: createTimestamp(-40 * DAY_MS),
         lastSeenAt: createTimestamp(),
         isCurrent: true,

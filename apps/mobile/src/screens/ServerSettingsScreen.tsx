@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { CommandCheckRow } from '../components/autonomy/CommandCheckRow';
 import { SpendCapField } from '../components/autonomy/SpendCapField';
 import { TierSection } from '../components/autonomy/TierSection';
+import { Columns } from '../components/layout/Columns';
 import { CompactHeader } from '../components/layout/CompactHeader';
 import { QueryContent } from '../components/layout/QueryContent';
 import { ScrollScreen } from '../components/layout/ScrollScreen';
@@ -45,57 +46,45 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
   const address = server.isDemo ? t('servers.demo') : formatServerAddress(server.baseUrl);
   const policyQuery = useServerQuery(serverId, 'getAutonomy', {}, { isStoredOffline: true });
 
-  return (
-    <ScrollScreen
-      header={
-        <CompactHeader
-          title={server.name}
-          subtitle={`${t(`servers.status.${status}`)} · ${address}`}
-          actions={
-            !server.isDemo && (
-              <IconButton
-                icon={Pencil}
-                label={t('server.edit')}
-                onPress={() => navigation.navigate('EditServer', { serverId })}
-              />
-            )
-          }
-        />
-      }
-    >
-      {status === 'unauthorized' ? (
-        <Banner
-          tone="danger"
-          message={t('errors:kinds.unauthorized')}
-          action={{ label: t('server.pairAgain'), onPress: () => navigation.navigate('AddServer') }}
-        />
-      ) : (
-        <QueryContent isInline query={policyQuery}>
-          {(policy) => (
-            <>
-              <TierSection serverId={serverId} tier={policy.tier} />
-              <SpendCapField serverId={serverId} spendCapUsd={policy.spendCapUsd} />
-              <NotificationsSection server={server} />
-            </>
-          )}
-        </QueryContent>
-      )}
+  const policySections =
+    status === 'unauthorized' ? (
+      <Banner
+        tone="danger"
+        message={t('errors:kinds.unauthorized')}
+        action={{ label: t('server.pairAgain'), onPress: () => navigation.navigate('AddServer') }}
+      />
+    ) : (
+      <QueryContent isInline query={policyQuery}>
+        {(policy) => (
+          <>
+            <TierSection serverId={serverId} tier={policy.tier} />
+            <SpendCapField serverId={serverId} spendCapUsd={policy.spendCapUsd} />
+            <NotificationsSection server={server} />
+          </>
+        )}
+      </QueryContent>
+    );
 
-      <ListGroup>
-        <CommandCheckRow serverId={serverId} />
-        <ListRow
-          hasChevron
-          icon={ListChecks}
-          title={t('autonomy:rules.title')}
-          onPress={() => navigation.navigate('AllowRules', { serverId })}
-        />
-        <ListRow
-          hasChevron
-          icon={Coins}
-          title={t('autonomy:prices.title')}
-          onPress={() => navigation.navigate('ModelPrices', { serverId })}
-        />
-      </ListGroup>
+  const linkSections = (
+    <>
+      <Section label={t('server.rules')}>
+        {' '}
+        <ListGroup>
+          <CommandCheckRow serverId={serverId} />
+          <ListRow
+            hasChevron
+            icon={ListChecks}
+            title={t('autonomy:rules.title')}
+            onPress={() => navigation.navigate('AllowRules', { serverId })}
+          />
+          <ListRow
+            hasChevron
+            icon={Coins}
+            title={t('autonomy:prices.title')}
+            onPress={() => navigation.navigate('ModelPrices', { serverId })}
+          />
+        </ListGroup>
+      </Section>
 
       <Section label={t('server.manage')}>
         <ListGroup>
@@ -114,6 +103,29 @@ function ServerSettings({ server, navigation }: { server: Server } & Pick<Screen
           {!server.isDemo && <DeleteServerRow server={server} />}
         </ListGroup>
       </Section>
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      isWide
+      header={
+        <CompactHeader
+          title={server.name}
+          subtitle={`${t(`servers.status.${status}`)} · ${address}`}
+          actions={
+            !server.isDemo && (
+              <IconButton
+                icon={Pencil}
+                label={t('server.edit')}
+                onPress={() => navigation.navigate('EditServer', { serverId })}
+              />
+            )
+          }
+        />
+      }
+    >
+      <Columns start={policySections} end={linkSections} />
     </ScrollScreen>
   );
 }

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '../components/layout/Columns';
 import { LargeHeader } from '../components/layout/LargeHeader';
 import { ScrollScreen } from '../components/layout/ScrollScreen';
 import { AppLockSection } from '../components/settings/AppLockSection';
@@ -31,34 +32,37 @@ export function SettingsScreen() {
   const isDemoActive = useIsDemoActive();
   const appearance = useSettings((settings) => settings.appearance);
 
-  return (
-    <ScrollScreen header={<LargeHeader title={t('title')} />}>
-      <Section label={t('servers.title')}>
-        <ListGroup>
-          {servers.map((server) => (
-            <ServerRow
-              key={server.id}
-              server={server}
-              onPress={() => navigation.navigate('ServerSettings', { serverId: server.id })}
-            />
-          ))}
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            hasChevron
-            icon={Plus}
-            title={t('onboarding:add.title')}
-            onPress={() => navigation.navigate('AddServer')}
+  const serverSection = (
+    <Section label={t('servers.title')}>
+      <ListGroup>
+        {servers.map((server) => (
+          <ServerRow
+            key={server.id}
+            server={server}
+            onPress={() => navigation.navigate('ServerSettings', { serverId: server.id })}
           />
-          <ListRow
-            hasChevron
-            icon={BookOpen}
-            title={t('onboarding:setup.title')}
-            onPress={() => navigation.navigate('ServerSetup')}
-          />
-        </ListGroup>
-      </Section>
+        ))}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          hasChevron
+          icon={Plus}
+          title={t('onboarding:add.title')}
+          onPress={() => navigation.navigate('AddServer')}
+        />
+        <ListRow
+          hasChevron
+          icon={BookOpen}
+          title={t('onboarding:setup.title')}
+          onPress={() => navigation.navigate('ServerSetup')}
+        />
+      </ListGroup>
+    </Section>
+  );
 
+  const deviceSections = (
+    <>
+      {' '}
       <Section label={t('appearance.title')}>
         <SegmentedControl
           label={t('appearance.title')}
@@ -69,7 +73,6 @@ export function SettingsScreen() {
       </Section>
       <TimeoutSection />
       <AppLockSection />
-
       {isDemoActive && (
         <Section label={t('demo.title')} hint={t('demo.hint')}>
           <ListGroup>
@@ -77,7 +80,12 @@ export function SettingsScreen() {
           </ListGroup>
         </Section>
       )}
+    </>
+  );
 
+  return (
+    <ScrollScreen isWide header={<LargeHeader title={t('title')} />}>
+      <Columns start={serverSection} end={deviceSections} />
       <View style={styles.version}>
         <PennantMark height={24} />
         <Text variant="secondary" color="textTertiary">

@@ -158,6 +158,7 @@ const styles = StyleSheet.create({
   },
   openButton: {
     alignContent: 'center',
+    alignItems: 'baseline',
     minHeight: SIZES.touchTarget,
     marginVertical: -SPACING.sm,
     paddingVertical: SPACING.sm,

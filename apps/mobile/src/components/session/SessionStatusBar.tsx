@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   details: { flexGrow: 1, flexBasis: 100, marginLeft: 2 },

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   fullWidth: { flexBasis: '100%' },
 });
