@@ -77,6 +77,8 @@ export function createApiClient(url: string, defaultToken: string) {
     return new Promise((resolve, reject) => {
       socket.once('connect', () => resolve(socket));
       socket.once('connect_error', reject);
+      // The only event when the server dies between the transport's handshake and its own.
+      socket.once('disconnect', (reason) => reject(new Error(`The socket closed: ${reason}`)));
     });
   }
 
