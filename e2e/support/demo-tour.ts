@@ -1,16 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import type { RootStackParamList, TabParamList } from '../../apps/mobile/src/navigation/routes';
 import { findControl, waitUntilSettled } from './page-actions';
 
-/** The demo has no Edit server screen: its servers have no address. */
-type DemoRouteName = Exclude<
-  keyof RootStackParamList | keyof TabParamList,
-  'Welcome' | 'Tabs' | 'EditServer'
->;
-
-/** In visiting order: the controls to press from the previous screen, and the heading that then shows. */
-const DEMO_TOUR: Record<DemoRouteName, { controls: string[]; heading: string }> = {
+/**
+ * Every route but EditServer, which the demo does not offer. In visiting order: the controls to press from the
+ * previous screen, and the heading that then shows.
+ */
+const DEMO_TOUR: Record<string, { controls: string[]; heading: string }> = {
   SessionList: { controls: ['Try the demo'], heading: 'Fleet' },
   Session: { controls: ['Fix checkout rounding'], heading: 'Install a package?' },
   Terminal: { controls: ['Session menu', 'Attach terminal'], heading: 'Terminal' },

@@ -37,7 +37,7 @@ export const RESULT_SCENES: Scenes = {
     changeResponse('getResult', (result) => ({
       ...result,
       grade: 'F',
-      testEvidence: result.testEvidence && { ...result.testEvidence, outcome: 'failed' },
+      testEvidence: result.testEvidence && { ...result.testEvidence, outcome: 'failed' as const },
       files: result.files.map((file) => ({
         ...file,
         path: `${file.path}/${LONG_PATH}`,
@@ -46,7 +46,7 @@ export const RESULT_SCENES: Scenes = {
       })),
       findings: result.findings.map((finding) => ({
         ...finding,
-        severity: 'error',
+        severity: 'error' as const,
         text: LONG_TITLE,
         file: LONG_PATH,
       })),

@@ -24,7 +24,7 @@ export const SETTINGS_SCENES: Scenes = {
 
   server: [enterDemo, openServer],
   'server-end': [connectServers, openServer, scrollToEnd],
-  'server-push': [
+  'server-push-blocked': [
     changeResponse('getAutonomy', (policy) => ({ ...policy, pushAllowlist: ['demo-phone'] })),
     changeResponse('getPushStatus', (status) => ({
       ...status,
