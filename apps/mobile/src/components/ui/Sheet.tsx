@@ -1,6 +1,6 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -15,6 +15,8 @@ interface SheetProps {
   isOpen: boolean;
   /** The user asked to close the sheet. Set `isOpen` to false. */
   onClose: () => void;
+  /** The sheet has finished presenting, so that an input in it can take the focus. */
+  onOpened?: () => void;
   /** The sheet has left the screen, so that another can be presented. */
   onClosed?: () => void;
   title: string;
@@ -31,6 +33,7 @@ interface SheetProps {
 export function Sheet({
   isOpen,
   onClose,
+  onOpened,
   onClosed,
   title,
   header,
@@ -69,6 +72,10 @@ export function Sheet({
     }
   }, [isOpen]);
 
+  // iOS keeps a sheet that unmounts while presented on screen, as a snapshot that ignores touches.
+  // Android removes it, and then rejects this call.
+  useLayoutEffect(() => () => void sheetRef.current?.dismiss().catch(() => undefined), []);
+
   if (!isMounted) {
     return null;
   }
@@ -81,7 +88,11 @@ export function Sheet({
       dismissible={isDismissible}
       backgroundColor={colors.background}
       scrollableRef={scrollViewRef}
+      style={styles.viewport}
+      onDidPresent={() => onOpened?.()}
       onDidDismiss={handleUserDismissal}
+      // Android's back button would otherwise close the screen under a sheet that is not dismissible.
+      onBackPress={() => true}
       header={
         <View style={styles.header}>
           <View style={styles.titleRow}>
@@ -114,5 +125,7 @@ const useStyles = createThemedStyles(() => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
+  // Without this, the header pushes the end of long content below the sheet's edge.
+  viewport: { flexShrink: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
 }));

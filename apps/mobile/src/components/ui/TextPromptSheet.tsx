@@ -34,16 +34,16 @@ export function TextPromptSheet<Value>({
   error,
   ...sheetProps
 }: TextPromptSheetProps<Value>) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     values: { text: initialText },
   });
   const submitForm = () => void handleSubmit(({ text }) => onSubmit(text))();
 
   return (
-    <Sheet {...sheetProps}>
+    // `autoFocus` would open the keyboard before the native sheet is presented, which breaks its layout.
+    <Sheet {...sheetProps} onOpened={() => setFocus('text')}>
       <FormTextField
-        autoFocus
         control={control}
         name="text"
         onSubmitEditing={field.multiline ? undefined : submitForm}
