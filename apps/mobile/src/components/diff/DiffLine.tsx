@@ -51,10 +51,17 @@ export const DiffLine = memo(function DiffLine({ row, path, gutterDigitCount }: 
 
   const text = revealHiddenCharacters(row.text.slice(0, visibleLength));
   const marker = MARKERS[row.type];
+  const isShortened = row.text.length > visibleLength;
+  const showMoreCharacters = () => setVisibleLength(visibleLength * 4);
   return (
     <View
       accessible
       aria-label={t(`diff.${row.type}`, { lineNumber: row.lineNumber, text })}
+      // A screen reader cannot focus the button inside an `accessible` view.
+      accessibilityActions={
+        isShortened ? [{ name: 'expand', label: t('diff.showMoreCharacters') }] : undefined
+      }
+      onAccessibilityAction={showMoreCharacters}
       style={[styles.line, styles[row.type]]}
     >
       <Text
@@ -73,13 +80,8 @@ export const DiffLine = memo(function DiffLine({ row, path, gutterDigitCount }: 
             {token.text}
           </Text>
         ))}
-        {row.text.length > visibleLength && (
-          <Text
-            role="button"
-            variant="codeStrong"
-            color="primary"
-            onPress={() => setVisibleLength(visibleLength * 4)}
-          >
+        {isShortened && (
+          <Text role="button" variant="codeStrong" color="primary" onPress={showMoreCharacters}>
             {t('diff.showMoreCharacters')}
           </Text>
         )}

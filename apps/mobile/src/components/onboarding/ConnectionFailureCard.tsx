@@ -7,10 +7,10 @@ import ServerOff from 'lucide-react-native/icons/server-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useSettings } from '../../hooks/use-settings';
 import { i18n } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/error-message';
@@ -60,7 +60,7 @@ export function ConnectionFailureCard({ error, baseUrl }: ConnectionFailureCardP
   const timeoutSec = useSettings((settings) => settings.requestTimeoutSec);
   const failure = classifyConnectionFailure(error);
   const title = t(`failure.title.${failure}`, { seconds: timeoutSec });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <BracketCard tone="danger">

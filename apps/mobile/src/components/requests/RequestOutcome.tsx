@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../ui/Icon';
@@ -32,9 +32,7 @@ export function RequestOutcome({ status, isAlreadyHandled }: RequestOutcomeProps
       ? t('outcome.alreadyHandled', { status: statusText })
       : statusText;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <View style={[styles.outcome, { backgroundColor: colors[fill] }]}>

@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -36,13 +37,15 @@ export function Banner({ tone = 'warning', icon, title, message, action, style }
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { fill, iconColor, defaultIcon } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? `${title ?? ''} ${message}`.trim() : undefined);
   return (
     <View style={[!isLargeText && styles.row, styles.banner, { backgroundColor: colors[fill] }, style]}>
       <View style={[styles.row, styles.content]}>
         <Icon icon={icon ?? defaultIcon} color={iconColor} />
         <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? 'off' : 'polite'}
           variant="secondary"
           style={styles.message}
         >

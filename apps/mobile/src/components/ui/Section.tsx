@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { SPACING } from '../../theme/metrics';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
@@ -15,12 +16,13 @@ interface SectionProps {
 
 /** A label above a field or list, and a hint or error below it. */
 export function Section({ label, hint, error, children }: SectionProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.section}>
       {label ? <SectionLabel>{label}</SectionLabel> : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="secondaryMedium" color="danger">
+        <Text role="alert" variant="secondaryMedium" color="danger">
           {error}
         </Text>
       ) : null}
