@@ -1,14 +1,11 @@
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@pennant/shared';
-import { useRef, useState } from 'react';
+import { nanoid } from 'nanoid/non-secure';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { PickedImage } from '../platform/pickers';
+import { type DraftImage, selectDraftImages, updateDraftImages } from '../stores/draft-store';
 import { useAppServices } from './use-app-services';
-
-export interface AttachmentDraft extends PickedImage {
-  key: number;
-  /** Filled by uploads, so that a retry sends the same ids. */
-  attachmentIdByServerId: Map<string, string>;
-}
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
@@ -16,26 +13,25 @@ function isWithinSizeLimit(image: PickedImage): boolean {
   return image.base64Data.length * BYTES_PER_BASE64_CHARACTER <= MAX_ATTACHMENT_BYTES;
 }
 
-/** Images picked for a prompt or a follow-up. They are uploaded when it is sent. */
-export function useAttachmentDrafts() {
+/** Images picked for a prompt or a follow-up. They survive leaving the screen, and are uploaded on send. */
+export function useAttachmentDrafts(scope: string, draftKey: string) {
   const services = useAppServices();
-  const [images, setImages] = useState<AttachmentDraft[]>([]);
+  const images = useStore(services.draftStore, (state) => selectDraftImages(state, scope, draftKey));
   const [pickError, setPickError] = useState<'tooLarge' | 'unreadable' | null>(null);
-  const nextKey = useRef(0);
+  const updateImages = (update: (images: DraftImage[]) => DraftImage[]) =>
+    updateDraftImages(services.draftStore, scope, draftKey, update);
 
   async function pickImages(): Promise<void> {
     try {
       const pickedImages = await services.platformAdapters.imagePicker.pickImages(
         MAX_ATTACHMENT_COUNT - images.length,
       );
-      const drafts = pickedImages
-        .filter(isWithinSizeLimit)
-        .map((image) => ({
-          ...image,
-          key: nextKey.current++,
-          attachmentIdByServerId: new Map<string, string>(),
-        }));
-      setImages((previous) => [...previous, ...drafts].slice(0, MAX_ATTACHMENT_COUNT));
+      const drafts = pickedImages.filter(isWithinSizeLimit).map((image) => ({
+        ...image,
+        key: nanoid(),
+        attachmentIdByServerId: new Map<string, string>(),
+      }));
+      updateImages((previous) => [...previous, ...drafts].slice(0, MAX_ATTACHMENT_COUNT));
       setPickError(drafts.length < pickedImages.length ? 'tooLarge' : null);
     } catch {
       setPickError('unreadable');
@@ -61,9 +57,9 @@ export function useAttachmentDrafts() {
     canAddImages: images.length < MAX_ATTACHMENT_COUNT,
     pickImages,
     uploadImages,
-    removeImage: (key: number) => setImages((previous) => previous.filter((image) => image.key !== key)),
+    removeImage: (key: string) => updateImages((previous) => previous.filter((image) => image.key !== key)),
     clearImages: () => {
-      setImages([]);
+      updateImages(() => []);
       setPickError(null);
     },
   };

@@ -1,33 +1,36 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
+import { createRequestDraft } from '../services/request-draft';
 import { useAppServices } from './use-app-services';
 import { useAttachmentDrafts } from './use-attachment-drafts';
-import { useDraft } from './use-draft';
 import { useServerMutation } from './use-server-mutation';
-
-/** Keeps what was typed after `sentText` while the request was in flight. */
-function removeSentText(draft: string, sentText: string): string {
-  return draft.startsWith(sentText) ? draft.slice(sentText.length).trimStart() : draft;
-}
 
 /** The drafts of a session's follow-up and shell command. Each is cleared only once the server has stored it. */
 export function useComposer(serverId: string, sessionId: string, onSent: () => void) {
-  const { haptics } = useAppServices().platformAdapters;
-  const [message, setMessage] = useDraft(serverId, `session:${sessionId}`);
-  const [command, setCommand] = useDraft(serverId, `shell:${sessionId}`);
+  const { draftStore, platformAdapters } = useAppServices();
+  const { haptics } = platformAdapters;
+  const messageKey = `session:${sessionId}`;
+  const messageDraft = createRequestDraft(draftStore, serverId, messageKey);
+  const commandDraft = createRequestDraft(draftStore, serverId, `shell:${sessionId}`);
+  const message = useStore(draftStore, messageDraft.readText);
+  const command = useStore(draftStore, commandDraft.readText);
   const [isShellMode, setIsShellMode] = useState(message === '' && command !== '');
-  const attachments = useAttachmentDrafts();
+  const attachments = useAttachmentDrafts(serverId, messageKey);
   const params = { id: sessionId };
 
-  const messageRequest = useServerMutation(serverId, 'sendMessage', { invalidates: ['listQueuedMessages'] });
+  const messageRequest = useServerMutation(serverId, 'sendMessage', {
+    invalidates: ['listQueuedMessages'],
+    getIdempotencyKey: messageDraft.getIdempotencyKey,
+  });
   const messageMutation = useMutation({
     mutationFn: async (text: string) => {
       const attachmentIds = await attachments.uploadImages(serverId);
       await messageRequest.mutateAsync({ params, body: { text, attachmentIds } });
     },
     onSuccess: (_response, text) => {
-      setMessage(removeSentText(message, text));
+      messageDraft.removeSentText(text);
       attachments.clearImages();
       haptics.playFeedback('impact');
       onSent();
@@ -36,8 +39,9 @@ export function useComposer(serverId: string, sessionId: string, onSent: () => v
   });
 
   const commandMutation = useServerMutation(serverId, 'runShellCommand', {
+    getIdempotencyKey: commandDraft.getIdempotencyKey,
     onSuccess: (_response, { body }) => {
-      setCommand(removeSentText(command, body.command));
+      commandDraft.removeSentText(body.command);
       onSent();
     },
     onError: () => haptics.playFeedback('error'),
@@ -46,7 +50,7 @@ export function useComposer(serverId: string, sessionId: string, onSent: () => v
   const { isPending, error } = isShellMode ? commandMutation : messageMutation;
   return {
     text: isShellMode ? command : message,
-    setText: isShellMode ? setCommand : setMessage,
+    setText: isShellMode ? commandDraft.saveText : messageDraft.saveText,
     isShellMode,
     toggleShellMode: () => setIsShellMode(!isShellMode),
     attachments,

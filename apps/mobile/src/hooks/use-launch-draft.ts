@@ -1,8 +1,10 @@
 import { agentTypeSchema } from '@pennant/shared';
 import * as z from 'zod';
 
+import { createRequestDraft } from '../services/request-draft';
 import { DEMO_DRAFT_SCOPE, DEVICE_DRAFT_SCOPE, saveDraft, selectDraft } from '../stores/draft-store';
 import { useAppServices } from './use-app-services';
+import { useAttachmentDrafts } from './use-attachment-drafts';
 import { useIsDemoActive } from './use-servers';
 
 const PROMPT_KEY = 'launch:prompt';
@@ -18,14 +20,21 @@ const launchChoicesSchema = z.object({
 });
 type LaunchChoices = z.infer<typeof launchChoicesSchema>;
 
+function useLaunchScope(): string {
+  return useIsDemoActive() ? DEMO_DRAFT_SCOPE : DEVICE_DRAFT_SCOPE;
+}
+
+export function useLaunchAttachments() {
+  return useAttachmentDrafts(useLaunchScope(), PROMPT_KEY);
+}
+
 /** The unsent prompt, the last server, and the last choices on each server. It causes no render. */
 export function useLaunchDraft() {
   const { draftStore } = useAppServices();
-  const scope = useIsDemoActive() ? DEMO_DRAFT_SCOPE : DEVICE_DRAFT_SCOPE;
+  const scope = useLaunchScope();
 
   return {
-    readPrompt: () => selectDraft(draftStore.getState(), scope, PROMPT_KEY),
-    savePrompt: (prompt: string) => saveDraft(draftStore, scope, PROMPT_KEY, prompt),
+    prompt: createRequestDraft(draftStore, scope, PROMPT_KEY),
     readLastServerId: () => selectDraft(draftStore.getState(), scope, SERVER_KEY),
 
     readChoices(serverId: string): LaunchChoices | undefined {

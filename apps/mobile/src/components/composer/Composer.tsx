@@ -97,6 +97,9 @@ export function Composer({ serverId, session, machineName, onSent }: ComposerPro
         />
         <View style={styles.field}>
           <TextField
+            // Android keeps the visible-password input type after `keyboardType` changes, until a remount.
+            key={label}
+            autoFocus={isShellMode && text === ''}
             multiline
             isLabelHidden
             isCode={isShellMode}

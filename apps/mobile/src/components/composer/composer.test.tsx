@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/support/press-control';
 import { createSessionServer } from '../../../test/support/render-session';
@@ -23,6 +23,24 @@ function typeMessage(text) {
 
 function waitForMessageText(expectedText) {
   return waitFor(() => expect(screen.getByLabelText('Follow-up')).toHaveDisplayValue(expectedText));
+}
+
+async function sendFailingMessage(server, text) {
+  server.availability = 'refused';
+  typeMessage(text);
+  await pressControl('button', 'Send');
+  await screen.findByText('Not sent. ');
+  server.availability = 'online';
+}
+
+function listIdempotencyKeys(server) {
+  return server.getRequests('sendMessage').map(({ headers }) => headers['Idempotency-Key']);
+}
+
+async function attachImage({ imagePicker }) {
+  jest.spyOn(imagePicker, 'pickImages').mockResolvedValue([{ base64Data: 'AAAA', mediaType: 'image/png' }]);
+  await pressControl('button', 'Attach images');
+  await screen.findByRole('button', { name: 'Remove image 1' });
 }
 
 test('clears the draft once the server has stored the follow-up', async () => {
@@ -53,17 +71,40 @@ test('keeps text typed while the follow-up is in flight', async () => {
 test('retries a failed follow-up with the same idempotency key', async () => {
   const { server, renderSession } = createMessageServer();
   await renderSession();
-  server.availability = 'refused';
-  typeMessage('Add a test');
-  await pressControl('button', 'Send');
-  await screen.findByText('Not sent. ');
+  await sendFailingMessage(server, 'Add a test');
 
-  server.availability = 'online';
   await pressControl('button', 'Send');
 
   await waitForMessageText('');
-  const keys = server.getRequests('sendMessage').map(({ headers }) => headers['Idempotency-Key']);
+  const keys = listIdempotencyKeys(server);
   expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('retries a failed follow-up with the same idempotency key after a restart', async () => {
+  const { server, renderSession } = createMessageServer();
+  const { platformAdapters, unmount } = await renderSession();
+  await sendFailingMessage(server, 'Add a test');
+  unmount();
+
+  await renderSession({ platformAdapters });
+  await pressControl('button', 'Send');
+
+  await waitForMessageText('');
+  const keys = listIdempotencyKeys(server);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('uses a new idempotency key when the same text is typed again', async () => {
+  const { server, renderSession } = createMessageServer();
+  await renderSession();
+  await sendFailingMessage(server, 'Continue');
+
+  typeMessage('');
+  typeMessage('Continue');
+  await pressControl('button', 'Send');
+
+  await waitForMessageText('');
+  expect(new Set(listIdempotencyKeys(server)).size).toBe(2);
 });
 
 test('restores the draft after a restart', async () => {
@@ -118,17 +159,24 @@ test('uploads picked images with the follow-up', async () => {
   const { server, renderSession } = createMessageServer();
   server.handle('uploadAttachment', () => ({ id: 'attachment-1', mediaType: 'image/png' }));
   const { platformAdapters } = await renderSession();
-  jest
-    .spyOn(platformAdapters.imagePicker, 'pickImages')
-    .mockResolvedValue([{ base64Data: 'AAAA', mediaType: 'image/png' }]);
 
-  await pressControl('button', 'Attach images');
-  await screen.findByRole('button', { name: 'Remove image 1' });
+  await attachImage(platformAdapters);
   typeMessage('Match this');
   await pressControl('button', 'Send');
 
   await waitForMessageText('');
   expect(server.getRequests('sendMessage')[0].body.attachmentIds).toEqual(['attachment-1']);
+});
+
+test('keeps a picked image after leaving the screen', async () => {
+  const { platformAdapters, navigationRef } = await createMessageServer().renderSession();
+  const { params } = navigationRef.getCurrentRoute();
+  await attachImage(platformAdapters);
+
+  await pressControl('button', 'Back');
+  await act(async () => navigationRef.navigate('Session', params));
+
+  expect(await screen.findByRole('button', { name: 'Remove image 1' })).toBeOnTheScreen();
 });
 
 test('completes a slash command from its suggestion', async () => {

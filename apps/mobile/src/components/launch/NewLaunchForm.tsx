@@ -8,13 +8,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppServices } from '../../hooks/use-app-services';
-import { useAttachmentDrafts } from '../../hooks/use-attachment-drafts';
-import { useLaunchDraft } from '../../hooks/use-launch-draft';
+import { useLaunchAttachments, useLaunchDraft } from '../../hooks/use-launch-draft';
 import { useServerMutation } from '../../hooks/use-server-mutation';
 import { formatDateTime } from '../../locales/format';
 import type { MachineEntry } from '../../services/machine-entries';
 import { showToast } from '../../stores/toast-store';
-import { DiscardChangesGuard } from '../layout/DiscardChangesGuard';
 import {
   createLaunchRequest,
   createLaunchValues,
@@ -38,13 +36,13 @@ export function NewLaunchForm({ entries, defaultEntry, isInitiallyScheduled }: N
   const navigation = useNavigation();
   const services = useAppServices();
   const draft = useLaunchDraft();
-  const attachments = useAttachmentDrafts();
+  const attachments = useLaunchAttachments();
 
   const [defaultValues] = useState(() =>
     createLaunchValues({
       ...draft.readChoices(defaultEntry.serverId),
       serverId: defaultEntry.serverId,
-      prompt: draft.readPrompt(),
+      prompt: draft.prompt.readText(),
       runAt: isInitiallyScheduled ? getDefaultRunAt() : null,
     }),
   );
@@ -68,6 +66,7 @@ export function NewLaunchForm({ entries, defaultEntry, isInitiallyScheduled }: N
 
   const launchMutation = useServerMutation(serverId, 'launchSession', {
     invalidates: ['listSchedules', 'listRecentPrompts'],
+    getIdempotencyKey: draft.prompt.getIdempotencyKey,
   });
   const submission = useMutation({
     mutationFn: async (values: LaunchFormValues) => {
@@ -75,7 +74,8 @@ export function NewLaunchForm({ entries, defaultEntry, isInitiallyScheduled }: N
       return launchMutation.mutateAsync({ body: { ...createLaunchRequest(values), attachmentIds } });
     },
     onSuccess: (launched, values) => {
-      draft.savePrompt('');
+      draft.prompt.saveText('');
+      attachments.clearImages();
       draft.saveChoices(values.serverId, values);
       const isSchedule = 'runAt' in launched;
       if (!isSchedule) services.sessionCache.applySession(values.serverId, launched);
@@ -91,28 +91,25 @@ export function NewLaunchForm({ entries, defaultEntry, isInitiallyScheduled }: N
   });
 
   return (
-    <>
-      <LaunchFormLayout
-        canStartNow
-        form={form}
-        entry={entry}
-        title={t('title')}
-        serverField={<ServerField entries={entries} serverId={serverId} onChange={selectServer} />}
-        promptField={
-          <PromptField
-            form={form}
-            serverId={serverId}
-            attachments={attachments}
-            onChangeText={draft.savePrompt}
-          />
-        }
-        submitButton={{
-          label: t(runAt ? 'submit.schedule' : 'submit.launch', { name: entry.name }),
-          icon: runAt ? CalendarClock : Play,
-        }}
-        submission={submission}
-      />
-      <DiscardChangesGuard hasChanges={attachments.images.length > 0} />
-    </>
+    <LaunchFormLayout
+      canStartNow
+      form={form}
+      entry={entry}
+      title={t('title')}
+      serverField={<ServerField entries={entries} serverId={serverId} onChange={selectServer} />}
+      promptField={
+        <PromptField
+          form={form}
+          serverId={serverId}
+          attachments={attachments}
+          onChangeText={draft.prompt.saveText}
+        />
+      }
+      submitButton={{
+        label: t(runAt ? 'submit.schedule' : 'submit.launch', { name: entry.name }),
+        icon: runAt ? CalendarClock : Play,
+      }}
+      submission={submission}
+    />
   );
 }
