@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { FakeBackend } from '../../test/support/fake-backend';
 import { createSession } from '../../test/support/fixtures';
 import { startTestServices } from '../../test/support/start-test-services';
@@ -56,6 +58,17 @@ test('deletes the token, the cache and the drafts of a removed server', async ()
   expect(dumpStorage(services)).not.toContain('studio');
   expect(services.platformAdapters.secureStorage.getAllKeys()).toEqual([]);
   expect(services.queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test('gives an added server a UUID', async () => {
+  const { services } = await startTestServices({});
+
+  const server = await services.serverRegistry.addServer(
+    { name: 'rack', baseUrl: 'http://rack.local:7420', machineId: 'rack-machine' },
+    { token: null, headers: {} },
+  );
+
+  expect(z.uuidv4().safeParse(server.id).success).toBe(true);
 });
 
 test('updates a machine that is added a second time', async () => {

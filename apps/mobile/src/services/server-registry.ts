@@ -1,4 +1,4 @@
-import { nanoid } from 'nanoid/non-secure';
+import { customAlphabet } from 'nanoid/non-secure';
 
 import { deleteDrafts, DEMO_DRAFT_SCOPE, type DraftStore } from '../stores/draft-store';
 import { findServer, type Server, type ServerStore } from '../stores/server-store';
@@ -17,6 +17,13 @@ interface ServerRegistryOptions {
   createDemoBackend: DemoBackendFactory;
   onServerUpdated: (serverId: string) => void;
   onServerRemoved: (serverId: string) => void;
+}
+
+const createHexDigits = customAlphabet('0123456789abcdef');
+
+/** A version 4 UUID. Hermes has no `crypto`, and a server id is not a secret. */
+function createUuid(): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => createHexDigits(1));
 }
 
 /** Adds, edits and removes servers, and switches between the saved ones and the demo's. */
@@ -62,7 +69,7 @@ export function createServerRegistry(options: ServerRegistryOptions) {
   /** A machine that is already saved is updated, so that pairing again does not list it twice. */
   async function addServer(fields: ServerFields, credentials: Credentials): Promise<Server> {
     const savedServer = findServerByMachineId(fields.machineId);
-    const server = { ...fields, id: savedServer?.id ?? nanoid(), isDemo: false };
+    const server = { ...fields, id: savedServer?.id ?? createUuid(), isDemo: false };
     if (savedServer) {
       await updateServer(server.id, fields, credentials);
     } else {
