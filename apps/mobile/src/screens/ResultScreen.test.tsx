@@ -119,6 +119,20 @@ test('offers Push after a commit', async () => {
   expect(await screen.findByRole('button', { name: 'Push' })).toBeOnTheScreen();
 });
 
+test('offers View PR after opening a pull request', async () => {
+  const worktreeState = { ...WORKTREE_STATE, hasUncommittedChanges: false, canOpenPullRequest: true };
+  const server = await renderResult({ worktreeState });
+  server.handle('openPullRequest', () => ({
+    ...RESULT,
+    worktreeState,
+    pullRequestUrl: 'https://example.com/pull/1',
+  }));
+
+  await pressControl('button', 'Open PR');
+
+  expect(await screen.findByRole('button', { name: 'View PR' })).toBeOnTheScreen();
+});
+
 test('reports a rejected push', async () => {
   const server = await renderResult({ worktreeState: COMMITTED_STATE });
   server.handle('pushBranch', () => {

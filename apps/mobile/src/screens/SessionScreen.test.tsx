@@ -64,6 +64,58 @@ test('turns on the gate from the menu', async () => {
   expect(await screen.findByText(/Gate on/)).toBeOnTheScreen();
 });
 
+test('renames the session', async () => {
+  const { server, updateSession, renderSession } = createSessionServer();
+  server.handle('updateSession', ({ body }) => updateSession(body));
+  await renderSession();
+
+  await chooseMenuItem('Rename');
+  fireEvent.changeText(await screen.findByLabelText('Title'), ' Round once ');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByRole('heading', { name: 'Round once' })).toBeOnTheScreen();
+  expect(server.sessions[0].title).toBe('Round once');
+});
+
+describe('changing the model', () => {
+  async function openModelSheet() {
+    const { server, updateSession, renderSession } = createSessionServer();
+    server.handle('listModels', () => [
+      { id: 'opus', name: 'Opus', agentType: 'claude' },
+      { id: 'gpt', name: 'GPT', agentType: 'codex' },
+    ]);
+    server.handle('updateSession', ({ body }) => updateSession(body));
+    await renderSession();
+    await chooseMenuItem('Change model');
+    await screen.findByRole('radio', { name: 'Opus' });
+    return server;
+  }
+
+  test('saves the chosen model', async () => {
+    const server = await openModelSheet();
+
+    await pressControl('radio', 'Opus');
+
+    await waitFor(() => expect(server.sessions[0].model).toBe('opus'));
+  });
+
+  test('offers no model of another agent', async () => {
+    await openModelSheet();
+
+    expect(screen.queryByRole('radio', { name: 'GPT' })).toBeNull();
+  });
+});
+
+test('interrupts a running turn', async () => {
+  const { server, updateSession, renderSession } = createSessionServer();
+  server.handle('interruptSession', () => updateSession({ status: 'idle' }));
+  await renderSession();
+
+  await pressControl('button', 'Interrupt');
+
+  expect(await screen.findByText('Idle')).toBeOnTheScreen();
+});
+
 test('stops the session after a confirmation', async () => {
   const { server, updateSession, renderSession } = createSessionServer();
   server.handle('stopSession', () => updateSession({ status: 'stopped' }));
