@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeAdapters } from '../dev/fakes/create-fake-adapters';
 import { createFakeDeepLinks } from '../dev/fakes/fake-deep-links';
+import { setAppState } from '../test/support/app-state';
 import { FakeBackend } from '../test/support/fake-backend';
 import { createPermission, createSession } from '../test/support/fixtures';
 import { pressControl } from '../test/support/press-control';
@@ -110,16 +110,7 @@ describe('deleting a server', () => {
 });
 
 describe('app lock', () => {
-  function setAppState(appState) {
-    return act(async () => {
-      AppState.addEventListener.mock.calls
-        .filter(([name]) => name === 'change')
-        .forEach(([, listener]) => listener(appState));
-    });
-  }
-
   async function enableAppLock() {
-    AppState.addEventListener.mockClear();
     const view = await renderApp(createBackend());
     await pressControl('tab', 'Settings');
     await pressControl('switch', /App lock/);
@@ -131,8 +122,8 @@ describe('app lock', () => {
     const { platformAdapters } = await enableAppLock();
     jest.spyOn(platformAdapters.appLock, 'authenticateUser').mockResolvedValueOnce(false);
 
-    await setAppState('background');
-    await setAppState('active');
+    await act(async () => setAppState('background'));
+    await act(async () => setAppState('active'));
     expect(screen.queryByRole('tab', { name: 'Fleet' })).toBeNull();
     await pressControl('button', 'Unlock');
 
@@ -142,7 +133,7 @@ describe('app lock', () => {
   test('hides the app in the app switcher', async () => {
     await enableAppLock();
 
-    await setAppState('inactive');
+    await act(async () => setAppState('inactive'));
 
     expect(screen.queryByRole('tab', { name: 'Fleet' })).toBeNull();
   });

@@ -26,7 +26,7 @@ function selectQueryStates<Data>(queries: UseQueryResult<Data>[]) {
 export function useFanOutQuery<Name extends EndpointName>(
   name: Name,
   request: EndpointRequest<Name>,
-  options: Omit<ServerQueryOptions, 'keepsPreviousData'> = {},
+  options: ServerQueryOptions = {},
 ): { results: ServerResult<EndpointResponse<Name>>[]; refetch: () => Promise<void> } {
   const services = useAppServices();
   const servers = useServers();

@@ -1,5 +1,5 @@
 import type { EndpointName, EndpointRequest, EndpointResponse } from '@pennant/shared';
-import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import type { AppServices } from '../services/app-services';
 import { getQueryKey } from '../services/query-keys';
@@ -12,8 +12,6 @@ export interface ServerQueryOptions {
   isPolled?: boolean;
   /** Keeps the data readable after a restart with the server off. */
   isStoredOffline?: boolean;
-  /** Shows the previous request's data while a changed request loads. */
-  keepsPreviousData?: boolean;
   staleTime?: number;
 }
 
@@ -22,7 +20,7 @@ export function getServerQueryOptions<Name extends EndpointName>(
   serverId: string,
   name: Name,
   request: EndpointRequest<Name>,
-  { enabled = true, isPolled, isStoredOffline, keepsPreviousData, staleTime = 0 }: ServerQueryOptions,
+  { enabled = true, isPolled, isStoredOffline, staleTime = 0 }: ServerQueryOptions,
 ): UseQueryOptions<EndpointResponse<Name>> {
   const queryKey = getQueryKey(serverId, name, request);
   return {
@@ -32,7 +30,6 @@ export function getServerQueryOptions<Name extends EndpointName>(
     staleTime,
     refetchInterval: () =>
       isPolled ? selectPollIntervalMs(services.reachabilityStore.getState(), serverId) : false,
-    ...(keepsPreviousData && { placeholderData: keepPreviousData }),
     ...(isStoredOffline && services.offlineCache.getQueryOptions<EndpointResponse<Name>>(queryKey)),
   };
 }

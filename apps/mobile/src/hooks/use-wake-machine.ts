@@ -1,10 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../services/error-message';
 import type { MachineEntry } from '../services/machine-entries';
 import { wakeMachine } from '../services/wake-machine';
 import { showToast } from '../stores/toast-store';
+import { showErrorToast } from './show-error-toast';
 import { useAppServices } from './use-app-services';
 
 /** `isWaking` is read from the mutation cache, so it is shared between screens and survives row recycling. */
@@ -20,7 +20,7 @@ export function useWakeMachine(target: MachineEntry) {
       if (outcome === 'server_removed') return;
       showToast(t(`wake.${outcome}`, { name }), outcome === 'awake' ? 'success' : 'error');
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return { isWaking: useIsMutating({ mutationKey }) > 0, startWake: () => mutate(target) };

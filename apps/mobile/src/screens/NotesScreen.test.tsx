@@ -51,7 +51,7 @@ test('shows the results of one server and names another that refuses', async () 
   expect(await screen.findByText(/rack.*unreachable/)).toBeOnTheScreen();
 });
 
-test('shows the results of one server at once, and names a silent one at the timeout', async () => {
+test('shows the results of one server at once, and names an unresponsive one at the timeout', async () => {
   jest.useFakeTimers();
   const backend = new FakeBackend();
   addServer(backend, 'studio', [createNote('Money rounding')]);

@@ -16,7 +16,7 @@ function getContrastRatio(foreground, background) {
 
 const TEXT_COLORS = ['text', 'textSecondary', 'textTertiary'];
 const STATE_COLORS = ['primary', 'danger', 'success', 'warningText'];
-const SYNTAX_COLORS = ['syntaxKeyword', 'syntaxString', 'syntaxNumber', 'syntaxFunction', 'syntaxComment'];
+const SYNTAX_COLORS = ['syntaxKeyword', 'syntaxString', 'syntaxNumber', 'syntaxComment'];
 
 const FOREGROUNDS_BY_BACKGROUND = {
   background: [...TEXT_COLORS, ...STATE_COLORS],
@@ -28,7 +28,7 @@ const FOREGROUNDS_BY_BACKGROUND = {
   warningMuted: [...TEXT_COLORS, 'warningText'],
   diffAdded: [...TEXT_COLORS, ...SYNTAX_COLORS, 'success'],
   diffRemoved: [...TEXT_COLORS, ...SYNTAX_COLORS, 'danger'],
-  codeBackground: ['codeText', 'codeTextMuted', 'codeAccent'],
+  codeBackground: ['codeText', 'codeAccent'],
   primary: ['onPrimary'],
   danger: ['onPrimary'],
   warning: ['onWarning'],

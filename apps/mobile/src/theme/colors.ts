@@ -33,14 +33,12 @@ export const LIGHT_COLORS = {
   /** Commands and terminal output, which are dark in both schemes. */
   codeBackground: '#1B1814',
   codeText: '#F5EEDF',
-  codeTextMuted: '#A59985',
   codeAccent: '#F2C94C',
 
   /** Source code on `surface` or on a diff row. */
   syntaxKeyword: '#2451C7',
   syntaxString: '#166634',
   syntaxNumber: '#96400A',
-  syntaxFunction: '#7634A3',
   syntaxComment: '#655D51',
   diffAdded: '#DDEFD9',
   diffRemoved: '#F9DFD8',
@@ -73,13 +71,11 @@ export const DARK_COLORS: Colors = {
 
   codeBackground: '#000000',
   codeText: '#F5EEDF',
-  codeTextMuted: '#A59985',
   codeAccent: '#F2C94C',
 
   syntaxKeyword: '#8FABF9',
   syntaxString: '#7FD9A1',
   syntaxNumber: '#F2B36B',
-  syntaxFunction: '#D2A6F2',
   syntaxComment: '#ABA08C',
   diffAdded: '#17301F',
   diffRemoved: '#40201B',

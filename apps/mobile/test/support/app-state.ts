@@ -1,7 +1,7 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 /** Notifies the listeners that React Native's Jest mock has recorded and that are still subscribed. */
-export function setAppState(appState: 'active' | 'background') {
+export function setAppState(appState: AppStateStatus) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   calls.forEach(([eventName, listener], index) => {
     const isRemoved = results[index].value.remove.mock.calls.length > 0;

@@ -2,9 +2,9 @@ import type { AllowRule } from '@pennant/shared';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '../../hooks/show-error-toast';
 import { useServerMutation } from '../../hooks/use-server-mutation';
 import { formatTimeAgo } from '../../locales/format';
-import { getErrorMessage } from '../../services/error-message';
 import { getBaseName } from '../../services/path-name';
 import { showToast } from '../../stores/toast-store';
 import { IconButton } from '../ui/IconButton';
@@ -18,7 +18,7 @@ function AllowRuleRow({ serverId, rule }: { serverId: string; rule: AllowRule })
   const deleteRule = useServerMutation(serverId, 'deleteAllowRule', {
     invalidates: ['listAllowRules'],
     onSuccess: () => showToast(t('rules.removed')),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <ListRow

@@ -3,7 +3,7 @@ import { Circle, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useTheme } from '../../theme/theme';
 import { FONTS } from '../../theme/typography';
-import { LABEL_FONT_SIZE, placeLabels } from './graph-labels';
+import { LABEL_FONT_SIZE, layOutLabels } from './graph-labels';
 import { getNodeRadius, type GraphLayout } from './graph-layout';
 
 interface GraphDrawingProps {
@@ -50,7 +50,7 @@ export const GraphDrawing = memo(function GraphDrawing({
           strokeWidth={node.key === selectedKey ? 3 : 1.5}
         />
       ))}
-      {placeLabels(layout.nodes, scale, selectedKey, canvasWidth).map(
+      {layOutLabels(layout.nodes, scale, selectedKey, canvasWidth).map(
         ({ key, text, x, y, width, height }) => (
           <Fragment key={key}>
             <Rect

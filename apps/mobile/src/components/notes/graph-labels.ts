@@ -43,7 +43,7 @@ function getLabelRange(nodes: GraphNode[], scale: number, canvasWidth: number) {
 }
 
 /** Labels the selected node, its neighbors, then the most linked, wherever the label covers nothing. */
-export function placeLabels(
+export function layOutLabels(
   nodes: GraphNode[],
   scale: number,
   selectedKey: string | null,

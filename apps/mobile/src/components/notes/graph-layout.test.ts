@@ -1,4 +1,4 @@
-import { placeLabels } from './graph-labels';
+import { layOutLabels } from './graph-labels';
 import { createGraphLayout, MAX_GRAPH_NODE_COUNT, selectGraphItems } from './graph-layout';
 import { findTappedNode, fitViewport, zoomViewport } from './graph-viewport';
 
@@ -36,16 +36,16 @@ test('draws a mutual link as one edge', () => {
   expect(createGraphLayout([createItem('a', ['b']), createItem('b', ['a'])]).edges).toHaveLength(1);
 });
 
-test('places more labels as the graph is zoomed in', () => {
+test('shows more labels as the graph is zoomed in', () => {
   const { nodes } = createGraphLayout(createChain(40));
 
-  expect(placeLabels(nodes, 0.3, null, 390).length).toBeLessThan(placeLabels(nodes, 3, null, 390).length);
+  expect(layOutLabels(nodes, 0.3, null, 390).length).toBeLessThan(layOutLabels(nodes, 3, null, 390).length);
 });
 
 test('labels the selected node however crowded the graph is', () => {
   const { nodes } = createGraphLayout(createChain(40));
 
-  expect(placeLabels(nodes, 0.05, 'studio/20', 390).map(({ text }) => text)).toContain('Note 20');
+  expect(layOutLabels(nodes, 0.05, 'studio/20', 390).map(({ text }) => text)).toContain('Note 20');
 });
 
 test('finds the same node under the focus of a zoom', () => {
@@ -60,7 +60,7 @@ test('keeps every label inside the canvas when the whole graph is shown', () => 
   const { nodes } = createGraphLayout(createChain(20));
   const viewport = fitViewport(nodes, { width: 288, height: 600 });
 
-  const edges = placeLabels(nodes, viewport.scale, null, 288).flatMap(({ x, width }) => [
+  const edges = layOutLabels(nodes, viewport.scale, null, 288).flatMap(({ x, width }) => [
     x - width / 2,
     x + width / 2,
   ]);

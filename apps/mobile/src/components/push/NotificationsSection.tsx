@@ -1,8 +1,8 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '../../hooks/show-error-toast';
 import { usePushSettings } from '../../hooks/use-push-settings';
-import { getErrorMessage } from '../../services/error-message';
 import type { Server } from '../../stores/server-store';
 import { showToast } from '../../stores/toast-store';
 import { Banner } from '../ui/Banner';
@@ -51,7 +51,7 @@ function PushControls({ server }: { server: Server }) {
   function sendTest() {
     testMutation.mutate(deviceId, {
       onSuccess: () => showToast(t('test.sent'), 'success'),
-      onError: (testError) => showToast(getErrorMessage(testError), 'error'),
+      onError: showErrorToast,
     });
   }
 

@@ -2,13 +2,12 @@ import Power from 'lucide-react-native/icons/power';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '../../hooks/show-error-toast';
 import { useAppServices } from '../../hooks/use-app-services';
 import { usePendingAction } from '../../hooks/use-pending-action';
 import { useWakeMachine } from '../../hooks/use-wake-machine';
-import { getErrorMessage } from '../../services/error-message';
 import { hasConfigurationError, type MachineEntry } from '../../services/machine-entries';
 import { selectReachability } from '../../stores/reachability-store';
-import { showToast } from '../../stores/toast-store';
 import { Button } from '../ui/Button';
 
 function WakeButton({ entry }: { entry: MachineEntry }) {
@@ -33,7 +32,7 @@ function RetryButton({ entry }: { entry: MachineEntry }) {
   const [isRetrying, retryServer] = usePendingAction(async () => {
     await services.refreshServer(entry.serverId);
     const { error } = selectReachability(services.reachabilityStore.getState(), entry.serverId);
-    if (error) showToast(getErrorMessage(error), 'error');
+    if (error) showErrorToast(error);
   });
   return (
     <Button

@@ -2,11 +2,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showErrorToast } from '../../hooks/show-error-toast';
 import { useDeleteServer } from '../../hooks/use-delete-server';
 import { useServerStatus } from '../../hooks/use-server-status';
-import { getErrorMessage } from '../../services/error-message';
 import type { Server } from '../../stores/server-store';
-import { showToast } from '../../stores/toast-store';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
 
@@ -19,7 +18,7 @@ export function DeleteServerRow({ server }: { server: Server }) {
   // Deleting unmounts this screen, so it starts only once the native sheet has closed.
   function deleteIfConfirmed() {
     if (sheetState === 'confirmed') {
-      deleteServer.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+      deleteServer.mutate(undefined, { onError: showErrorToast });
     }
   }
 

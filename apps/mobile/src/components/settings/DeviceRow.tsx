@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { showErrorToast } from '../../hooks/show-error-toast';
 import { useServerMutation } from '../../hooks/use-server-mutation';
 import { formatTimeAgo } from '../../locales/format';
-import { getErrorMessage } from '../../services/error-message';
 import { showToast } from '../../stores/toast-store';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
@@ -21,7 +21,7 @@ export function DeviceRow({ serverId, device }: { serverId: string; device: Devi
   const revokeDevice = useServerMutation(serverId, 'revokeDevice', {
     invalidates: ['listDevices'],
     onSuccess: () => showToast(t('devices.revoked', { name })),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

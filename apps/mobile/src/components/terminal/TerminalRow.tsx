@@ -41,7 +41,6 @@ function TerminalRowView({ spans, lineIndex, cell }: TerminalRowProps) {
               color,
               opacity: isDim ? 0.7 : 1,
               textDecorationLine: isUnderlined ? 'underline' : 'none',
-              fontVariant: ['no-common-ligatures', 'no-contextual'],
             }}
           >
             {text}

@@ -6,7 +6,6 @@ import { useTheme } from '../../theme/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'disabled' | `on${string}`> {
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

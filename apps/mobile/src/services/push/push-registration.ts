@@ -9,7 +9,7 @@ import { withTimeout } from './with-timeout';
 /** Neither APNs nor a distributor answers while the phone is offline. */
 const REGISTRATION_TIMEOUT_MS = 30_000;
 
-/** Keeps this phone's registration and its place in the allowlist, on each server. */
+/** Keeps this phone's registration and its allowlist entry, on each server. */
 export function createPushRegistration({ gateway, request, findServerByMachineId }: PushDependencies) {
   /** A token made on the command line belongs to an id that the server chose, so the server is asked. */
   async function fetchDeviceId(serverId: string): Promise<string> {

@@ -93,7 +93,7 @@ describe('Android', () => {
     await expect(gateway.register(REGISTER_OPTIONS)).rejects.toMatchObject({ failure: 'no_distributor' });
   });
 
-  test('an endpoint that nobody asked for is reported as a change', async () => {
+  test('an unrequested endpoint is reported as a change', async () => {
     const { gateway, emitEvent } = createGateway();
     const listener = jest.fn();
     gateway.onRegistrationChange(listener);

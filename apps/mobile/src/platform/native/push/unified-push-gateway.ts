@@ -35,7 +35,7 @@ interface PendingRegistration {
 
 async function handleMessage(instance: string, content: string): Promise<void> {
   const payload = pushPayloadSchema.parse(JSON.parse(content));
-  // Only this server has the instance's keys, and it may not speak for another.
+  // Only this server has the instance's keys, and must not send a payload with another `machineId`.
   if (payload.machineId !== instance) return;
   await (payload.type === 'removal'
     ? notifyKitMethods.removeNotification(payload.notificationId)
