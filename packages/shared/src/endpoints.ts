@@ -22,6 +22,8 @@ export interface Endpoint {
   path: string;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The status of a successful response. Defaults to 200. */
+  status?: 201 | 202 | 204;
   response: z.ZodType;
 }
 
@@ -66,6 +68,16 @@ type BodyField<Definition> = Definition extends { body: infer Schema } ? { body:
 export type EndpointRequest<Name extends EndpointName> = ParamsField<Endpoints[Name]['path']> &
   QueryField<Endpoints[Name]> &
   BodyField<Endpoints[Name]>;
+
+type ParsedField<Definition, Field extends string> =
+  Definition extends Record<Field, infer Schema> ? z.output<Schema> : undefined;
+
+/** The request as a handler receives it: validated, and with the schemas' defaults applied. */
+export interface ParsedEndpointRequest<Name extends EndpointName> {
+  params: Record<PathParameterName<Endpoints[Name]['path']>, string>;
+  query: ParsedField<Endpoints[Name], 'query'>;
+  body: ParsedField<Endpoints[Name], 'body'>;
+}
 
 export type EndpointResponse<Name extends EndpointName> = z.output<Endpoints[Name]['response']>;
 

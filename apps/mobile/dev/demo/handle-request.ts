@@ -21,14 +21,6 @@ const HANDLERS: DemoHandlers = {
   ...usageHandlers,
 };
 
-const SUCCESS_STATUS_BY_NAME: Partial<Record<EndpointName, number>> = {
-  launchSession: 201,
-  uploadAttachment: 201,
-  sendMessage: 202,
-  runShellCommand: 202,
-  wakeMachine: 202,
-};
-
 export interface DemoRequest {
   method: string;
   path: string;
@@ -80,7 +72,7 @@ function runHandler(server: DemoServer, fleet: DemoServer[], request: DemoReques
   const query = parseInput(endpoint.query, request.query ?? {});
   const body = parseInput(endpoint.body, request.body);
   const data: unknown = Reflect.apply(HANDLERS[name], undefined, [server, { params, query, body, fleet }]);
-  return { status: SUCCESS_STATUS_BY_NAME[name] ?? (data === undefined ? 204 : 200), data };
+  return { status: endpoint.status ?? 200, data };
 }
 
 /** Routes and validates a request by `ENDPOINTS`, as the real server does. */

@@ -23,9 +23,14 @@ function getBearerToken(message: IncomingMessage): string {
   return /^Bearer +(.+)$/i.exec(message.headers.authorization ?? '')?.[1] ?? '';
 }
 
+function getSuccessStatus(route: Route): number {
+  const endpoint: Endpoint = ENDPOINTS[route.name];
+  return endpoint.status ?? 200;
+}
+
 async function callHandler(route: Route, request: RouteRequest): Promise<JsonBody> {
   const result = await route.handle(request);
-  if (result === undefined || route.status === 204) {
+  if (result === undefined || getSuccessStatus(route) === 204) {
     return '';
   }
   return result instanceof SerializedJson ? result.body : JSON.stringify(result);
@@ -85,7 +90,7 @@ export class RouteExecutor {
     request: RouteRequest,
     idempotencyKey: unknown,
   ): Promise<Response> {
-    const status = route.status ?? 200;
+    const status = getSuccessStatus(route);
     if (!route.isIdempotent || idempotencyKey === undefined) {
       return createResponse(status, await callHandler(route, request));
     }

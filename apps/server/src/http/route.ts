@@ -1,8 +1,4 @@
-import type { ENDPOINTS, EndpointName, EndpointRequest, EndpointResponse } from '@pennant/shared';
-import type * as z from 'zod';
-
-type ParsedField<Name extends EndpointName, Field extends string> =
-  (typeof ENDPOINTS)[Name] extends Record<Field, infer Schema> ? z.output<Schema> : undefined;
+import type { EndpointName, EndpointResponse, ParsedEndpointRequest } from '@pennant/shared';
 
 interface RequestMetadata {
   /** The authenticated device. Empty on a public route. */
@@ -18,12 +14,6 @@ export interface RouteRequest extends RequestMetadata {
   body: unknown;
 }
 
-interface TypedRouteRequest<Name extends EndpointName> extends RequestMetadata {
-  params: EndpointRequest<Name> extends { params: infer Params } ? Params : unknown;
-  query: ParsedField<Name, 'query'>;
-  body: ParsedField<Name, 'body'>;
-}
-
 /** JSON text, or its UTF-8 bytes. */
 export type JsonBody = string | Buffer<ArrayBuffer>;
 
@@ -33,8 +23,6 @@ export class SerializedJson {
 }
 
 interface RouteOptions {
-  /** Defaults to 200. */
-  status?: 201 | 202 | 204;
   /** Needs no token. */
   isPublic?: boolean;
   /** Honors the `Idempotency-Key` header. */
@@ -55,10 +43,12 @@ export interface Route extends RouteOptions {
 
 type HandlerResult<Name extends EndpointName> = EndpointResponse<Name> | SerializedJson;
 
-/** Binds a handler to an entry of `ENDPOINTS`, which supplies the method, the path and the schemas. */
+/** Binds a handler to an entry of `ENDPOINTS`, which supplies the method, path, schemas and status. */
 export function defineRoute<Name extends EndpointName>(
   name: Name,
-  handle: (request: TypedRouteRequest<Name>) => HandlerResult<Name> | Promise<HandlerResult<Name>>,
+  handle: (
+    request: ParsedEndpointRequest<Name> & RequestMetadata,
+  ) => HandlerResult<Name> | Promise<HandlerResult<Name>>,
   options: RouteOptions = {},
 ): Route {
   // The router validates the request with the schemas of `name` before it calls `handle`.

@@ -13,6 +13,6 @@ export function createDeviceRoutes({ auth, devices, machineId }: Services): Rout
       isPublic: true,
     }),
     defineRoute('listDevices', ({ deviceId }) => devices.listDevices(deviceId)),
-    defineRoute('revokeDevice', ({ params }) => devices.revokeDevice(params.id), { status: 204 }),
+    defineRoute('revokeDevice', ({ params }) => devices.revokeDevice(params.id)),
   ];
 }

@@ -4,6 +4,6 @@ import { defineRoute, type Route } from '../http/route';
 export function createMachineRoutes({ machines }: Services): Route[] {
   return [
     defineRoute('listMachines', () => machines.listMachines()),
-    defineRoute('wakeMachine', ({ body }) => machines.sendWakePackets(body.macAddresses), { status: 202 }),
+    defineRoute('wakeMachine', ({ body }) => machines.sendWakePackets(body.macAddresses)),
   ];
 }

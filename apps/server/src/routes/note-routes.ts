@@ -5,6 +5,6 @@ export function createNoteRoutes({ notes }: Services): Route[] {
   return [
     defineRoute('searchNotes', ({ query }) => notes.searchNotes(query.q, query.limit)),
     defineRoute('getNote', ({ params }) => notes.getNote(params.id)),
-    defineRoute('deleteNote', ({ params }) => notes.deleteNote(params.id), { status: 204 }),
+    defineRoute('deleteNote', ({ params }) => notes.deleteNote(params.id)),
   ];
 }

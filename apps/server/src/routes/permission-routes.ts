@@ -13,6 +13,6 @@ export function createPermissionRoutes(services: Services): Route[] {
       evaluator.checkCommand(body.command, (await repoCatalog.getRepo(body.repo)).path),
     ),
     defineRoute('listAllowRules', () => allowRules.listRules()),
-    defineRoute('deleteAllowRule', ({ params }) => allowRules.deleteRule(params.id), { status: 204 }),
+    defineRoute('deleteAllowRule', ({ params }) => allowRules.deleteRule(params.id)),
   ];
 }

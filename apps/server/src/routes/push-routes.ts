@@ -17,16 +17,10 @@ function getOwnDeviceId({ params, deviceId }: { params: { deviceId: string }; de
 export function createPushRoutes({ push }: Services): Route[] {
   return [
     defineRoute('getPushStatus', ({ deviceId }) => push.getStatus(deviceId)),
-    defineRoute(
-      'registerPushDevice',
-      (request) => push.registerDevice(getOwnDeviceId(request), request.body),
-      {
-        status: 204,
-      },
+    defineRoute('registerPushDevice', (request) =>
+      push.registerDevice(getOwnDeviceId(request), request.body),
     ),
-    defineRoute('unregisterPushDevice', (request) => push.unregisterDevice(getOwnDeviceId(request)), {
-      status: 204,
-    }),
+    defineRoute('unregisterPushDevice', (request) => push.unregisterDevice(getOwnDeviceId(request))),
     defineRoute('sendTestPush', (request) => push.sendTestPush(getOwnDeviceId(request))),
   ];
 }

@@ -4,9 +4,9 @@ import { defineRoute, type Route, SerializedJson } from '../http/route';
 export function createSessionRoutes(services: Services): Route[] {
   const { views, sessions, launcher, controls, archiver, schedules, models, rateLimits } = services;
 
-  /** Responds with the session as it is after the change. */
-  async function getSessionAfter(sessionId: string, change: unknown) {
-    await change;
+  /** Runs `changeSession`, and responds with the session as it is afterwards. */
+  async function applyChange(sessionId: string, changeSession: (sessionId: string) => unknown) {
+    await changeSession(sessionId);
     return views.getSession(sessionId);
   }
 
@@ -22,21 +22,23 @@ export function createSessionRoutes(services: Services): Route[] {
         body.runAt
           ? schedules.createSchedule({ ...body, runAt: body.runAt }, requestId)
           : launcher.launchSession(body, { launchSource: 'app', sessionId: requestId }),
-      { status: 201, isIdempotent: true },
+      { isIdempotent: true },
     ),
-    defineRoute('updateSession', ({ params: { id }, body }) =>
-      getSessionAfter(id, controls.updateSession(id, body)),
+    defineRoute('updateSession', ({ params, body }) =>
+      applyChange(params.id, (id) => controls.updateSession(id, body)),
     ),
-    defineRoute('setSessionGate', ({ params: { id }, body }) =>
-      getSessionAfter(id, controls.setGate(id, body.enabled)),
+    defineRoute('setSessionGate', ({ params, body }) =>
+      applyChange(params.id, (id) => controls.setGate(id, body.enabled)),
     ),
-    defineRoute('stopSession', ({ params: { id } }) => getSessionAfter(id, controls.stopSession(id))),
-    defineRoute('interruptSession', ({ params: { id } }) =>
-      getSessionAfter(id, controls.interruptSession(id)),
+    defineRoute('stopSession', ({ params }) => applyChange(params.id, (id) => controls.stopSession(id))),
+    defineRoute('interruptSession', ({ params }) =>
+      applyChange(params.id, (id) => controls.interruptSession(id)),
     ),
-    defineRoute('markSessionRead', ({ params: { id } }) => getSessionAfter(id, sessions.markSessionRead(id))),
-    defineRoute('archiveSession', ({ params: { id }, body }) =>
-      getSessionAfter(id, archiver.archiveSession(id, body?.ignoredFiles)),
+    defineRoute('markSessionRead', ({ params }) =>
+      applyChange(params.id, (id) => sessions.markSessionRead(id)),
+    ),
+    defineRoute('archiveSession', ({ params, body }) =>
+      applyChange(params.id, (id) => archiver.archiveSession(id, body?.ignoredFiles)),
     ),
     defineRoute('releaseSession', async ({ params }) => ({
       resumeCommand: await controls.releaseSession(params.id),

@@ -21,31 +21,20 @@ export function createTranscriptRoutes(services: Services): Route[] {
     defineRoute(
       'sendMessage',
       ({ params, body, requestId }) => messages.sendMessage(params.id, body, requestId),
-      {
-        status: 202,
-        isIdempotent: true,
-      },
+      { isIdempotent: true },
     ),
     defineRoute('listQueuedMessages', ({ params }) =>
       messageQueue.listQueuedMessages(sessions.getRow(params.id).id),
     ),
-    defineRoute(
-      'cancelQueuedMessage',
-      ({ params }) => messageQueue.cancelMessage(params.id, params.messageId),
-      {
-        status: 204,
-      },
+    defineRoute('cancelQueuedMessage', ({ params }) =>
+      messageQueue.cancelMessage(params.id, params.messageId),
     ),
     defineRoute(
       'runShellCommand',
       ({ params, body, requestId }) => messages.runShellCommand(params.id, body.command, requestId),
-      {
-        status: 202,
-        isIdempotent: true,
-      },
+      { isIdempotent: true },
     ),
     defineRoute('uploadAttachment', ({ body }) => attachments.saveAttachment(body.base64Data), {
-      status: 201,
       maxBodyBytes: MAX_UPLOAD_BODY_BYTES,
     }),
     defineRoute('getAttachment', ({ params }) => attachments.readAttachment(params.id)),

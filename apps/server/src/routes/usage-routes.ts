@@ -5,8 +5,6 @@ export function createUsageRoutes({ usage, priceTable }: Services): Route[] {
   return [
     defineRoute('getUsage', ({ query }) => usage.getReport(query.days)),
     defineRoute('savePriceOverride', ({ body }) => priceTable.saveOverride(body)),
-    defineRoute('deletePriceOverride', ({ query }) => priceTable.deleteOverride(query.model), {
-      status: 204,
-    }),
+    defineRoute('deletePriceOverride', ({ query }) => priceTable.deleteOverride(query.model)),
   ];
 }

@@ -12,13 +12,14 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 export const attachmentIdsSchema = z.array(idSchema).max(MAX_ATTACHMENT_COUNT);
 
 /** Base64 in JSON, so that the upload is the one JSON body allowed past `MAX_JSON_BODY_BYTES`. */
-export const attachmentUploadSchema = z.object({ base64Data: z.string().min(1) });
+const attachmentUploadSchema = z.object({ base64Data: z.string().min(1) });
 
 export const ATTACHMENT_ENDPOINTS = {
   uploadAttachment: {
     method: 'POST',
     path: '/attachments',
     body: attachmentUploadSchema,
+    status: 201,
     response: attachmentSchema,
   },
   getAttachment: {

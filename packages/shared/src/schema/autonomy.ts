@@ -39,7 +39,7 @@ export type AutonomyPolicy = z.infer<typeof autonomyPolicySchema>;
 
 export const DEFAULT_AUTONOMY_POLICY: AutonomyPolicy = { tier: 'safe', spendCapUsd: null, pushAllowlist: [] };
 
-export const commandCheckRequestSchema = z.object({ command: textSchema, repo: pathSchema });
+const commandCheckRequestSchema = z.object({ command: textSchema, repo: pathSchema });
 
 export const commandCheckSchema = z.object({
   category: actionCategorySchema,
@@ -75,5 +75,10 @@ export const AUTONOMY_ENDPOINTS = {
     response: commandCheckSchema,
   },
   listAllowRules: { method: 'GET', path: '/autonomy/rules', response: z.array(allowRuleSchema) },
-  deleteAllowRule: { method: 'DELETE', path: '/autonomy/rules/:id', response: emptyResponseSchema },
+  deleteAllowRule: {
+    method: 'DELETE',
+    path: '/autonomy/rules/:id',
+    status: 204,
+    response: emptyResponseSchema,
+  },
 } as const;

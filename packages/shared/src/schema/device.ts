@@ -3,10 +3,8 @@ import * as z from 'zod';
 import { emptyResponseSchema, idSchema, nameSchema, timestampSchema } from './primitives';
 
 export const identitySchema = z.object({ service: z.literal('pennant'), machineId: idSchema });
-export type Identity = z.infer<typeof identitySchema>;
 
-export const healthSchema = identitySchema.extend({ version: z.string(), apiVersion: z.int() });
-export type Health = z.infer<typeof healthSchema>;
+const healthSchema = identitySchema.extend({ version: z.string(), apiVersion: z.int() });
 
 export const pairRequestSchema = z.object({
   pairingCode: idSchema,
@@ -36,5 +34,5 @@ export const DEVICE_ENDPOINTS = {
     response: z.object({ token: z.string() }),
   },
   listDevices: { method: 'GET', path: '/devices', response: z.array(deviceSchema) },
-  revokeDevice: { method: 'DELETE', path: '/devices/:id', response: emptyResponseSchema },
+  revokeDevice: { method: 'DELETE', path: '/devices/:id', status: 204, response: emptyResponseSchema },
 } as const;

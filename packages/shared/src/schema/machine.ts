@@ -20,7 +20,7 @@ export const machineSchema = z.object({
 });
 export type Machine = z.infer<typeof machineSchema>;
 
-export const wakeRequestSchema = z.object({ macAddresses: z.array(z.mac()).min(1).max(16) });
+const wakeRequestSchema = z.object({ macAddresses: z.array(z.mac()).min(1).max(16) });
 
 export const MACHINE_ENDPOINTS = {
   listMachines: { method: 'GET', path: '/machines', response: z.array(machineSchema) },
@@ -28,6 +28,7 @@ export const MACHINE_ENDPOINTS = {
     method: 'POST',
     path: '/machines/:id/wake',
     body: wakeRequestSchema,
+    status: 202,
     response: emptyResponseSchema,
   },
 } as const;

@@ -18,13 +18,14 @@ export const queuedMessageSchema = z.object({
 });
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
-export const shellRequestSchema = z.object({ command: textSchema });
+const shellRequestSchema = z.object({ command: textSchema });
 
 export const MESSAGE_ENDPOINTS = {
   sendMessage: {
     method: 'POST',
     path: '/sessions/:id/messages',
     body: messageRequestSchema,
+    status: 202,
     response: queuedMessageSchema,
   },
   listQueuedMessages: {
@@ -35,12 +36,14 @@ export const MESSAGE_ENDPOINTS = {
   cancelQueuedMessage: {
     method: 'DELETE',
     path: '/sessions/:id/messages/:messageId',
+    status: 204,
     response: emptyResponseSchema,
   },
   runShellCommand: {
     method: 'POST',
     path: '/sessions/:id/shell',
     body: shellRequestSchema,
+    status: 202,
     response: emptyResponseSchema,
   },
 } as const;

@@ -31,7 +31,7 @@ export const brainNoteSchema = noteBaseSchema.extend({
 });
 export type BrainNote = z.infer<typeof brainNoteSchema>;
 
-export const noteSearchQuerySchema = z.object({
+const noteSearchQuerySchema = z.object({
   /** Empty returns the most recently updated notes. */
   q: z.string().max(MAX_NOTE_QUERY_LENGTH).default(''),
   limit: z.coerce.number().int().min(1).max(200).default(50),
@@ -45,5 +45,5 @@ export const NOTE_ENDPOINTS = {
     response: z.array(noteSearchResultSchema),
   },
   getNote: { method: 'GET', path: '/brain/notes/:id', response: brainNoteSchema },
-  deleteNote: { method: 'DELETE', path: '/brain/notes/:id', response: emptyResponseSchema },
+  deleteNote: { method: 'DELETE', path: '/brain/notes/:id', status: 204, response: emptyResponseSchema },
 } as const;

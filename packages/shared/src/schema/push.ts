@@ -52,8 +52,14 @@ export const PUSH_ENDPOINTS = {
     method: 'PUT',
     path: '/push/devices/:deviceId',
     body: pushRegistrationSchema,
+    status: 204,
     response: emptyResponseSchema,
   },
-  unregisterPushDevice: { method: 'DELETE', path: '/push/devices/:deviceId', response: emptyResponseSchema },
+  unregisterPushDevice: {
+    method: 'DELETE',
+    path: '/push/devices/:deviceId',
+    status: 204,
+    response: emptyResponseSchema,
+  },
   sendTestPush: { method: 'POST', path: '/push/devices/:deviceId/test', response: pushStatusSchema },
 } as const;

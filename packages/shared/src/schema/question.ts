@@ -21,7 +21,7 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-export const answerRequestSchema = z.object({ answer: textSchema });
+const answerRequestSchema = z.object({ answer: textSchema });
 
 export const QUESTION_ENDPOINTS = {
   answerQuestion: {

@@ -28,7 +28,7 @@ export const repoSettingsSchema = z.object({
 });
 export type RepoSettings = z.infer<typeof repoSettingsSchema>;
 
-export const repoQuerySchema = z.object({ repo: pathSchema });
+const repoQuerySchema = z.object({ repo: pathSchema });
 
 export const REPO_ENDPOINTS = {
   listRepos: { method: 'GET', path: '/repos', response: z.array(repoSchema) },

@@ -54,8 +54,8 @@ export const runResultSchema = z.object({
 });
 export type RunResult = z.infer<typeof runResultSchema>;
 
-export const diffQuerySchema = z.object({ path: pathSchema });
-export const commitRequestSchema = z.object({ message: textSchema });
+const diffQuerySchema = z.object({ path: pathSchema });
+const commitRequestSchema = z.object({ message: textSchema });
 
 export const RESULT_ENDPOINTS = {
   getResult: { method: 'GET', path: '/sessions/:id/result', response: runResultSchema },

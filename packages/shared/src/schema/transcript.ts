@@ -30,7 +30,6 @@ export const toolCallPayloadSchema = z.object({
   target: z.string(),
   diffs: z.array(fileDiffSchema).optional(),
 });
-export type ToolCallPayload = z.infer<typeof toolCallPayloadSchema>;
 
 export const toolResultPayloadSchema = z.object({
   toolCallId: z.string(),

@@ -43,8 +43,8 @@ export const usageReportSchema = z.object({
 });
 export type UsageReport = z.infer<typeof usageReportSchema>;
 
-export const usageQuerySchema = z.object({ days: z.coerce.number().int().min(1).max(366).default(30) });
-export const priceQuerySchema = z.object({ model: idSchema });
+const usageQuerySchema = z.object({ days: z.coerce.number().int().min(1).max(366).default(30) });
+const priceQuerySchema = z.object({ model: idSchema });
 
 export const USAGE_ENDPOINTS = {
   getUsage: { method: 'GET', path: '/usage', query: usageQuerySchema, response: usageReportSchema },
@@ -58,6 +58,7 @@ export const USAGE_ENDPOINTS = {
     method: 'DELETE',
     path: '/prices',
     query: priceQuerySchema,
+    status: 204,
     response: emptyResponseSchema,
   },
 } as const;
