@@ -32,7 +32,7 @@ test('pushes nothing to a device that another process revoked', async () => {
   expect(await server.listFinalTypes()).toEqual([]);
 });
 
-test('forgets the registration when the device id is paired again', async () => {
+test('deletes the registration when the device id is paired again', async () => {
   const server = await startRelayServer();
   const pairingCode = server.services.devices.createPairingCode();
 

@@ -11,11 +11,11 @@ const SESSION = { id: 'session', isInTerminal: true, isUnread: false, queuedMess
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function subscribeToExternalSession() {
+function subscribeToExternalSession({ isInTerminal = true } = {}) {
   const eventBus = new EventEmitter();
   const sentTypes = [];
   const queue = new PushQueue({ broadcastMessage: async ({ type }) => void sentTypes.push(type) });
-  const sessions = { findRow: () => ({ launchSource: 'external' }), listActiveRows: () => [] };
+  const sessions = { findRow: () => ({ launchSource: 'external', isInTerminal }), listActiveRows: () => [] };
   new PushTriggers(queue, sessions).subscribe(eventBus);
   return {
     sentTypes,
@@ -35,8 +35,17 @@ test("delays an external session's request by 30 seconds", async () => {
   expect(sentTypes).toEqual(['permission']);
 });
 
+test('does not delay the request of an external session that the server has resumed', async () => {
+  const { sentTypes, emitPermission } = subscribeToExternalSession({ isInTerminal: false });
+
+  emitPermission();
+
+  await vi.advanceTimersByTimeAsync(0);
+  expect(sentTypes).toEqual(['permission']);
+});
+
 test.each([
-  ['at the desk', { status: 'approved' }],
+  ['in the terminal', { status: 'approved' }],
   ['on a phone', { unconfirmedDecision: 'approve' }],
 ])('an answer %s during the delay cancels the push', async (_name, answer) => {
   const { sentTypes, emitPermission } = subscribeToExternalSession();

@@ -12,14 +12,14 @@ import type { SessionStore } from '../sessions/session-store';
 import type { PushMessage } from './push-message';
 import type { PushQueue } from './push-queue';
 
-/** The user who started a session in a terminal is probably still in front of it. */
-const EXTERNAL_SESSION_DELAY_MS = 30_000;
+/** While a terminal drives the session, the user can probably answer there. */
+const TERMINAL_SESSION_DELAY_MS = 30_000;
 
 function getOutcomeType(session: Session, hasPhoneMessage: boolean): 'finished' | 'failed' | 'reply' | null {
   if (session.status === 'finished' || session.status === 'failed') {
     return session.status;
   }
-  // In a terminal, most turns answer what was typed at the desk.
+  // In a terminal, most turns answer a prompt that was typed there.
   const isReply = session.status === 'idle' && session.isUnread;
   return isReply && (hasPhoneMessage || !session.isInTerminal) ? 'reply' : null;
 }
@@ -92,7 +92,7 @@ export class PushTriggers {
   }
 
   private enqueueSessionMessage(message: PushMessage & { sessionId: string }): void {
-    const isExternal = this.sessions.findRow(message.sessionId)?.launchSource === 'external';
-    this.queue.enqueueMessage(message, isExternal ? EXTERNAL_SESSION_DELAY_MS : 0);
+    const isInTerminal = this.sessions.findRow(message.sessionId)?.isInTerminal;
+    this.queue.enqueueMessage(message, isInTerminal ? TERMINAL_SESSION_DELAY_MS : 0);
   }
 }
