@@ -28,7 +28,7 @@ export const SETTINGS_SCENES: Scenes = {
     changeResponse('getAutonomy', (policy) => ({ ...policy, pushAllowlist: ['demo-phone'] })),
     changeResponse('getPushStatus', (status) => ({
       ...status,
-      iosTransport: 'apns',
+      iosTransport: 'apns' as const,
       registeredDeviceIds: ['demo-phone'],
       lastDelivery: { at: new Date().toISOString(), error: null },
     })),
