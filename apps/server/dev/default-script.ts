@@ -10,7 +10,7 @@ const REVIEW_PATTERN = /\breview/i;
 const RETRY_PATTERN = /\b(again|continue|go ahead|proceed|resume|retry|yes|fix)\b/i;
 
 /** Plays a coding task on a sample repository for any first prompt, and answers follow-ups by keyword. */
-export const playDefaultScript: MockScript = (request) => {
+export const runDefaultScript: MockScript = (request) => {
   const task = Object.values(SAMPLE_TASKS).find(({ sourcePath }) =>
     existsSync(path.join(request.workingDirectory, sourcePath)),
   );

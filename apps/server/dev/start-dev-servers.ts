@@ -8,7 +8,7 @@ import { createAgentAdapters } from '../src/services/agents/create-agent-adapter
 import { createAgentEnvironment } from './agent-environment';
 import { allowPreviewOrigin } from './allow-preview-origin';
 import { createSampleRepos, type SampleRepo } from './create-sample-repos';
-import { playDefaultScript } from './default-script';
+import { runDefaultScript } from './default-script';
 import { MockModelServer } from './mock-model/mock-model-server';
 
 const HOST = '127.0.0.1';
@@ -41,7 +41,7 @@ interface DevServerOptions {
 export async function startDevServers(options: DevServerOptions = {}) {
   const { serverCount = 2, eventDelayMs } = options;
   const rootDirectory = await realpath(await mkdtemp(path.join(tmpdir(), 'pennant-dev-')));
-  const mockModel = await MockModelServer.start({ defaultScript: playDefaultScript, eventDelayMs });
+  const mockModel = await MockModelServer.start({ defaultScript: runDefaultScript, eventDelayMs });
   const servers: DevServer[] = [];
 
   async function close(): Promise<void> {

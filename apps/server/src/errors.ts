@@ -11,6 +11,10 @@ export function getErrorCode(error: unknown): string | undefined {
   return 'code' in error && typeof error.code === 'string' ? error.code : getErrorCode(error.cause);
 }
 
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 // SQLite reports a full disk as an I/O error when it cannot grow the WAL index or hits a quota.
 const STORAGE_FULL_CODES = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'SQLITE_IOERR_WRITE', 'ENOSPC', 'EDQUOT'];
 

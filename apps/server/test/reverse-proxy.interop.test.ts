@@ -54,7 +54,7 @@ test('REST works under a sub-path', async () => {
 test('the socket and the terminal work under a sub-path', async () => {
   const terminal = await attachTerminal(await startProxiedServer());
 
-  terminal.type('echo proxied-$((1+1))\r');
+  terminal.sendInput('echo proxied-$((1+1))\r');
 
   await terminal.waitForText('proxied-2');
 });

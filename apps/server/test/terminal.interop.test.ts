@@ -6,15 +6,15 @@ import { startTestServer } from './support/test-server';
 test('less keeps its page across a reconnect, and quitting restores the shell screen', async () => {
   const server = await startTestServer();
   const first = await attachTerminal(server);
-  first.type('echo before-$((1+1)); seq -f line-%g 500 | less\r');
+  first.sendInput('echo before-$((1+1)); seq -f line-%g 500 | less\r');
   await first.waitForText('line-23');
-  first.type('G');
+  first.sendInput('G');
   await first.waitForText('(END)');
   first.socket.close();
 
   const second = await attachTerminal(server);
   await second.waitForText('line-500\n(END)');
-  second.type('q');
+  second.sendInput('q');
 
   await second.waitForText('before-2');
   expect(second.getText()).not.toContain('line-500');

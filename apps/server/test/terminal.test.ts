@@ -11,7 +11,7 @@ test('runs a shell in the home directory, without PENNANT_* variables', async ()
   const server = await startTestServer();
   const terminal = await attachTerminal(server);
 
-  terminal.type('echo "[$PWD|$PENNANT_PORT|$TERM]"\r');
+  terminal.sendInput('echo "[$PWD|$PENNANT_PORT|$TERM]"\r');
 
   await terminal.waitForText(`[${server.homeDirectory}||xterm-256color]`);
 });
@@ -19,7 +19,7 @@ test('runs a shell in the home directory, without PENNANT_* variables', async ()
 test('restores the screen and the scrollback after a disconnect', async () => {
   const server = await startTestServer();
   const first = await attachTerminal(server);
-  first.type('seq -f line-%g 100; echo 日本$((1+1))\r');
+  first.sendInput('seq -f line-%g 100; echo 日本$((1+1))\r');
   await first.waitForText('日本2');
   first.socket.close();
 
@@ -33,7 +33,7 @@ test('reports the exit code after the last output, and the next attach starts a 
   const terminal = await attachTerminal(server);
   const exit = once(terminal.socket, 'terminal:exit');
 
-  terminal.type('echo last-$((1+1)); exit 3\r');
+  terminal.sendInput('echo last-$((1+1)); exit 3\r');
 
   expect(await exit).toEqual([{ terminalId: terminal.terminalId, exitCode: 3 }]);
   await terminal.waitForText('last-2');
@@ -45,7 +45,7 @@ describe('size', () => {
     const terminal = await attachTerminal(await startTestServer());
 
     terminal.socket.emit('terminal:resize', { terminalId: terminal.terminalId, cols: 50, rows: 20 });
-    terminal.type('stty size\r');
+    terminal.sendInput('stty size\r');
 
     await terminal.waitForText('20 50');
   });
@@ -65,11 +65,11 @@ describe('size', () => {
 describe('flow control', () => {
   test('Ctrl-C interrupts yes', async () => {
     const terminal = await attachTerminal(await startTestServer());
-    terminal.type('yes\r');
+    terminal.sendInput('yes\r');
     await terminal.waitForText('y\ny\ny\n');
 
-    terminal.type('\x03');
-    terminal.type('echo done-$((1+1))\r');
+    terminal.sendInput('\x03');
+    terminal.sendInput('echo done-$((1+1))\r');
 
     await terminal.waitForText('done-2');
   });
@@ -79,7 +79,7 @@ describe('flow control', () => {
     const terminal = await attachTerminal(server);
     terminal.setAcknowledging(false);
 
-    terminal.type('seq 100000; touch finished\r');
+    terminal.sendInput('seq 100000; touch finished\r');
     await expect.poll(() => existsSync(join(server.homeDirectory, 'finished'))).toBe(true);
     terminal.setAcknowledging(true);
 
@@ -90,7 +90,7 @@ describe('flow control', () => {
   test('a large paste into a program that does not read leaves the server responsive', async () => {
     const server = await startTestServer();
     const terminal = await attachTerminal(server);
-    terminal.type('echo started-$((1+1)); sleep 600\r');
+    terminal.sendInput('echo started-$((1+1)); sleep 600\r');
     await terminal.waitForText('started-2');
 
     for (let index = 0; index < 10; index++) {

@@ -1,4 +1,5 @@
 import type { Config } from '../config';
+import { getErrorMessage } from '../errors';
 import { createAgentAdapters } from '../services/agents/create-agent-adapters';
 import { createDiagnosticChecks } from './diagnostic-checks';
 
@@ -8,9 +9,7 @@ export async function runDiagnostics(config: Config): Promise<void> {
     try {
       console.log(`ok    ${name}: ${await run()}`);
     } catch (error) {
-      console.log(
-        `${isOptional ? 'note' : 'FAIL'}  ${name}: ${error instanceof Error ? error.message : error}`,
-      );
+      console.log(`${isOptional ? 'note' : 'FAIL'}  ${name}: ${getErrorMessage(error)}`);
       if (remedy) {
         console.log(`      ${remedy}`);
       }

@@ -8,7 +8,8 @@ import { getErrorCode } from '../errors';
 /** Answers a request that Node's parser refused. Node's own response would have no body. */
 export function rejectUnparsedRequest(parseError: Error, socket: Duplex): void {
   if (!socket.writable) {
-    return void socket.destroy();
+    socket.destroy();
+    return;
   }
   const error =
     getErrorCode(parseError) === 'HPE_HEADER_OVERFLOW'

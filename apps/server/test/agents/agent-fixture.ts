@@ -14,12 +14,12 @@ import type { AgentMessage, AgentRunOptions, AgentSink } from '../../src/service
 import type { AgentEvent, ModelUsage } from '../../src/services/agents/agent-event';
 import { createAgentAdapters } from '../../src/services/agents/create-agent-adapters';
 import { createTemporaryDirectory } from '../support/temporary-directory';
+import { WAIT_OPTIONS } from '../support/wait-options';
 
 export const MODELS = {
   claude: ['claude-sonnet-5-6', 'claude-opus-5-6'],
   codex: ['gpt-6-sol', 'gpt-5.5'],
 };
-export const WAIT_OPTIONS = { timeout: 40_000, interval: 10 };
 
 export const CREATE_FILE: MockResponse = { toolCalls: [{ type: 'shell', command: 'touch created.txt' }] };
 export const DENYING_SINK = {

@@ -3,7 +3,8 @@ import path from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 
 import type { MockResponse } from '../../dev/mock-model/mock-script';
-import { CREATE_FILE, createAgentFixture, DENYING_SINK, WAIT_OPTIONS } from './agent-fixture';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { CREATE_FILE, createAgentFixture, DENYING_SINK } from './agent-fixture';
 
 const FORCE_PUSH: MockResponse = { toolCalls: [{ type: 'shell', command: 'git push --force origin main' }] };
 const EDIT_NOTES: MockResponse[] = [

@@ -2,7 +2,8 @@ import { chmodSync } from 'node:fs';
 
 import { describe, expect, test, vi } from 'vitest';
 
-import { CREATE_FILE, createAgentFixture, DENYING_SINK, WAIT_OPTIONS } from './agent-fixture';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { CREATE_FILE, createAgentFixture, DENYING_SINK } from './agent-fixture';
 
 function createHookSettings(hookEventName: string, output: object) {
   const command = `echo '${JSON.stringify({ hookSpecificOutput: { hookEventName, ...output } })}'`;

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { createAgentFixture, MODELS, WAIT_OPTIONS } from './agent-fixture';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { createAgentFixture, MODELS } from './agent-fixture';
 
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';

@@ -5,7 +5,8 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startDevServers } from '../../dev/start-dev-servers';
 import { createApiClient } from '../support/api-client';
-import { MODELS, WAIT_OPTIONS } from './agent-fixture';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { MODELS } from './agent-fixture';
 
 async function startStudio() {
   const { servers, mockModel, close } = await startDevServers({ serverCount: 1 });

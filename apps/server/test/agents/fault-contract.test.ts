@@ -1,7 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import type { MockToolCall } from '../../dev/mock-model/mock-script';
-import { createAgentFixture, WAIT_OPTIONS } from './agent-fixture';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { createAgentFixture } from './agent-fixture';
 
 const LIST_FILES: MockToolCall = { type: 'shell', command: 'ls' };
 

@@ -19,11 +19,11 @@ test('without tmux, an idle session refuses a follow-up', async () => {
 
 test('without tmux, follow-ups continue the running turn at its end', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('Stop');
+  await terminal.replayThroughHook('Stop');
   await server.sendMessage(id, 'First');
   await server.sendMessage(id, 'Second');
 
-  const output = await terminal.playThrough('Stop');
+  const output = await terminal.replayThroughHook('Stop');
 
   expect(output.additionalContext).toContain('First\n\nSecond');
   expect(await server.getSession(id)).toMatchObject({ status: 'running', queuedMessageCount: 0 });
@@ -48,7 +48,7 @@ test("a shell command runs in the terminal's worktree", async () => {
 
 test('after the terminal exits, a follow-up resumes the conversation under the server', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
   await server.sendMessage(id, 'Next');
 
@@ -58,7 +58,7 @@ test('after the terminal exits, a follow-up resumes the conversation under the s
 
 test('a killed terminal stops its session', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
 
   await terminal.killProcess();
 
@@ -74,11 +74,11 @@ test('a terminal that exits without a prompt leaves no session in the list', asy
   await expect.poll(() => server.request('listSessions')).toEqual([]);
 });
 
-test("resuming at the desk without a release ends the server's agent before the hook returns", async () => {
+test("resuming in the terminal without a release ends the server's agent before the hook returns", async () => {
   const server = await startFakeAgentServer();
   const { id, run } = await server.startSession();
 
-  await new RecordedTerminal(server, run.conversationId).playThrough('SessionStart');
+  await new RecordedTerminal(server, run.conversationId).replayThroughHook('SessionStart');
 
   expect(run.isClosed).toBe(true);
   expect(await server.request('listSessions')).toMatchObject([{ id, isInTerminal: true, status: 'idle' }]);
@@ -90,7 +90,7 @@ test('a hook call that takes over a session approves none of its pending request
   const authorization = run.authorizeCommand('git push --force');
   await server.waitForPermission(id);
 
-  await new RecordedTerminal(server, run.conversationId).playThrough('SessionStart');
+  await new RecordedTerminal(server, run.conversationId).replayThroughHook('SessionStart');
 
   expect(await authorization).toMatchObject({ isAllowed: false });
 });
@@ -108,7 +108,7 @@ test("rows that the server's own agent wrote are not imported again", async () =
     message,
   });
 
-  await terminal.playThrough('Interrupt');
+  await terminal.replayThroughHook('Interrupt');
 
   const prompts = (await server.listEvents(id)).filter(({ kind }) => kind === 'user');
   expect(prompts.map(({ text }) => text)).toEqual(['Fix it', 'one']);
@@ -116,22 +116,22 @@ test("rows that the server's own agent wrote are not imported again", async () =
 
 test('a session follows the second terminal that opens its conversation', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('Interrupt');
-  await new RecordedTerminal(server, terminal.conversationId).playThrough('SessionStart');
+  await terminal.replayThroughHook('Interrupt');
+  await new RecordedTerminal(server, terminal.conversationId).replayThroughHook('SessionStart');
 
-  await terminal.sendHook(await terminal.playUntil('SessionEnd', undefined, { isReporting: false }));
+  await terminal.sendHook(await terminal.replayUntilHook('SessionEnd', undefined, { isReporting: false }));
 
   expect(await server.request('listSessions')).toMatchObject([{ id, isInTerminal: true }]);
 });
 
 test('a restart stores no event or usage twice, and imports what it missed', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
   await server.close();
-  await terminal.playUntil('Interrupt', undefined, { isReporting: false });
+  await terminal.replayUntilHook('Interrupt', undefined, { isReporting: false });
 
   const restartedServer = await restartServer(server);
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
   const events = await restartedServer.listEvents(id);
   expect(events.filter(({ kind }) => kind === 'tool_call')).toHaveLength(6);
@@ -141,7 +141,7 @@ test('a restart stores no event or usage twice, and imports what it missed', asy
 
 test('a restart notices a terminal that exited in the meantime', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
   await server.close();
   await terminal.killProcess();
 
@@ -150,7 +150,7 @@ test('a restart notices a terminal that exited in the meantime', async () => {
 
 test('a restart notices a turn that ended in the meantime', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
   await server.close();
   terminal.writeProcessState({ status: 'idle' });
 
@@ -159,7 +159,7 @@ test('a restart notices a turn that ended in the meantime', async () => {
 
 test('a restart notices a terminal that has moved to another conversation', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
   await server.close();
   terminal.writeProcessState({ status: 'idle', sessionId: randomUUID() });
 
@@ -168,7 +168,7 @@ test('a restart notices a terminal that has moved to another conversation', asyn
 
 test('a session stops when its conversation moves to a background process', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('Interrupt');
+  await terminal.replayThroughHook('Interrupt');
 
   terminal.writeProcessState({ status: 'idle', parkedJobId: '1c252a34' });
 
@@ -180,7 +180,7 @@ test('a spare background process is not listed', async () => {
   const terminal = new RecordedTerminal(server);
   terminal.writeProcessState({ status: 'idle', spare: true });
 
-  await terminal.playThrough('SessionStart');
+  await terminal.replayThroughHook('SessionStart');
 
   expect(await server.request('listSessions')).toEqual([]);
 });

@@ -10,7 +10,7 @@ import { checkPlugin } from '../../src/services/external/check-plugin';
 import { startFakeAgentServer } from '../sessions/fake-agent-server';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { createTestEnvironment } from '../support/test-environment';
-import { createDeskWorkspace, installPlugin, REPOSITORY_DIRECTORY } from './desk-workspace';
+import { createPluginWorkspace, installPlugin, REPOSITORY_DIRECTORY } from './plugin-workspace';
 import { RecordedTerminal } from './recorded-terminal';
 
 /** Runs the plugin's hook command, and rejects unless it exits with 0. */
@@ -22,7 +22,7 @@ function runHookCommand(environment: Record<string, string>, hookInput: object) 
 }
 
 async function countReportedSessions(server, variables: Record<string, string> = {}) {
-  const hookInput = await new RecordedTerminal(server).playUntil('SessionStart');
+  const hookInput = await new RecordedTerminal(server).replayUntilHook('SessionStart');
   await runHookCommand({ ...createTestEnvironment(server.homeDirectory), ...variables }, hookInput);
   return (await server.request('listSessions')).length;
 }
@@ -72,7 +72,7 @@ test('a server replaces the socket that a killed one left', async () => {
 });
 
 test('the diagnostic check passes once the two documented commands have installed the plugin', async () => {
-  const workspace = await createDeskWorkspace();
+  const workspace = await createPluginWorkspace();
   await expect(checkPlugin(workspace.config)).rejects.toThrow('not installed');
 
   await installPlugin(workspace.environment);

@@ -9,7 +9,7 @@ import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, vi } from 'vitest';
 
 import { startFakeAgentServer } from '../sessions/fake-agent-server';
-import { WAIT_OPTIONS } from '../sessions/session-client';
+import { WAIT_OPTIONS } from '../support/wait-options';
 
 const RECORDING = readFileSync(join(import.meta.dirname, 'fixtures/recorded-session.jsonl'), 'utf8');
 
@@ -40,7 +40,11 @@ export class RecordedTerminal {
   }
 
   /** Replays the steps before the next such hook call, and returns its input. Dialogs in between go unreported. */
-  async playUntil(eventName: string, toolName?: string, { isReporting = true } = {}): Promise<HookInput> {
+  async replayUntilHook(
+    eventName: string,
+    toolName?: string,
+    { isReporting = true } = {},
+  ): Promise<HookInput> {
     for (const step of this.steps.slice(this.stepIndex)) {
       this.stepIndex += 1;
       if ('row' in step) {
@@ -55,8 +59,8 @@ export class RecordedTerminal {
   }
 
   /** Also makes that hook call, and resolves with its output. */
-  async playThrough(eventName: string, toolName?: string, changes: object = {}) {
-    return this.sendHook({ ...(await this.playUntil(eventName, toolName)), ...changes });
+  async replayThroughHook(eventName: string, toolName?: string, changes: object = {}) {
+    return this.sendHook({ ...(await this.replayUntilHook(eventName, toolName)), ...changes });
   }
 
   /** Resolves with the hook's output, or null when it has none. */
@@ -106,7 +110,7 @@ export function waitForExternalSession(server: Pick<Server, 'request'>): Promise
 export async function startRecordedSession() {
   const server = await startFakeAgentServer();
   const terminal = new RecordedTerminal(server);
-  await terminal.playThrough('SessionStart');
+  await terminal.replayThroughHook('SessionStart');
   return { server, terminal, id: await waitForExternalSession(server) };
 }
 

@@ -6,10 +6,10 @@ import { startRecordedSession } from './recorded-terminal';
 async function startSessionWithDialog(toolName: string, skippedCount = 0) {
   const { server, terminal, id } = await startRecordedSession();
   for (let index = 0; index < skippedCount; index += 1) {
-    await terminal.playUntil('PermissionRequest', toolName);
+    await terminal.replayUntilHook('PermissionRequest', toolName);
   }
   const hookController = new AbortController();
-  const hookInput = await terminal.playUntil('PermissionRequest', toolName);
+  const hookInput = await terminal.replayUntilHook('PermissionRequest', toolName);
   const output = terminal.sendHook(hookInput, hookController.signal).catch(() => 'disconnected');
   const session = await server.waitForSession(id, { status: expect.stringMatching(/^waiting_/) });
   const [permission] = session.pendingPermissions;
@@ -40,7 +40,7 @@ test.each(['safe', 'medium'] as const)(
     const { server, terminal } = await startRecordedSession();
     await server.savePolicy({ tier });
 
-    expect(await terminal.playThrough('PreToolUse', 'Write')).toBeNull();
+    expect(await terminal.replayThroughHook('PreToolUse', 'Write')).toBeNull();
   },
 );
 
@@ -48,28 +48,32 @@ test('tier off forces a prompt', async () => {
   const { server, terminal } = await startRecordedSession();
   await server.savePolicy({ tier: 'off' });
 
-  expect(await terminal.playThrough('PreToolUse', 'Read')).toMatchObject({ permissionDecision: 'ask' });
+  expect(await terminal.replayThroughHook('PreToolUse', 'Read')).toMatchObject({ permissionDecision: 'ask' });
 });
 
 test('the gate forces a prompt', async () => {
   const { server, terminal, id } = await startRecordedSession();
   await server.request('setSessionGate', { params: { id }, body: { enabled: true } });
 
-  expect(await terminal.playThrough('PreToolUse', 'Write')).toMatchObject({ permissionDecision: 'ask' });
+  expect(await terminal.replayThroughHook('PreToolUse', 'Write')).toMatchObject({
+    permissionDecision: 'ask',
+  });
 });
 
 test('the request that passes the cap forces a prompt for its own action', async () => {
   const { server, terminal } = await startRecordedSession();
   await server.savePolicy({ tier: 'medium', spendCapUsd: 0.0001 });
 
-  expect(await terminal.playThrough('PreToolUse', 'Write')).toMatchObject({ permissionDecision: 'ask' });
+  expect(await terminal.replayThroughHook('PreToolUse', 'Write')).toMatchObject({
+    permissionDecision: 'ask',
+  });
 });
 
 test('a force-push forces a prompt at tier medium', async () => {
   const { server, terminal } = await startRecordedSession();
   await server.savePolicy({ tier: 'medium' });
 
-  const output = await terminal.playThrough('PreToolUse', 'Bash', {
+  const output = await terminal.replayThroughHook('PreToolUse', 'Bash', {
     tool_input: { command: 'git push --force' },
   });
 
@@ -78,7 +82,7 @@ test('a force-push forces a prompt at tier medium', async () => {
 
 test('an action that cannot be stored forces a prompt', async () => {
   const { server, terminal } = await startRecordedSession();
-  const hookInput = await terminal.playUntil('PreToolUse', 'Write', { isReporting: false });
+  const hookInput = await terminal.replayUntilHook('PreToolUse', 'Write', { isReporting: false });
   server.services.database.$client.pragma('query_only = ON');
 
   expect(await terminal.sendHook(hookInput)).toMatchObject({ permissionDecision: 'ask' });
@@ -90,7 +94,7 @@ test("a prompt from Claude Code's own settings waits for the user although the t
   const { server, terminal, id } = await startRecordedSession();
   await server.savePolicy({ tier: 'medium' });
 
-  terminal.playThrough('PermissionRequest', 'Write').catch(() => {});
+  terminal.replayThroughHook('PermissionRequest', 'Write').catch(() => {});
 
   expect(await server.waitForPermission(id)).toMatchObject({
     approvalReason: 'agent_settings',
@@ -105,7 +109,7 @@ test('an approval from the phone is unconfirmed until the call starts', async ()
 
   expect(await output).toMatchObject({ decision: { behavior: 'allow' } });
   expect(await getPermission()).toMatchObject({ status: 'pending', unconfirmedDecision: 'approve' });
-  await terminal.playUntil('PreToolUse', 'Bash');
+  await terminal.replayUntilHook('PreToolUse', 'Bash');
   await expect.poll(getPermission).toMatchObject({ status: 'approved', unconfirmedDecision: null });
 });
 
@@ -122,7 +126,7 @@ test('a denial from the phone passes its reason to Claude Code', async () => {
 test('an approval at the keyboard settles the request and ends its hook', async () => {
   const { terminal, output, getPermission } = await startSessionWithDialog('Write');
 
-  await terminal.playUntil('PreToolUse', 'Bash');
+  await terminal.replayUntilHook('PreToolUse', 'Bash');
 
   expect(await output).toBeNull();
   expect(await getPermission()).toMatchObject({ status: 'approved' });
@@ -132,7 +136,7 @@ test('a denial from the phone that lost to the keyboard shows as approved', asyn
   const { server, terminal, permission, getPermission } = await startSessionWithDialog('Write');
   await server.decidePermission(permission.id, { decision: 'deny' });
 
-  await terminal.playUntil('PreToolUse', 'Bash');
+  await terminal.replayUntilHook('PreToolUse', 'Bash');
 
   await expect.poll(getPermission).toMatchObject({ status: 'approved', unconfirmedDecision: null });
 });
@@ -141,7 +145,7 @@ test('an approval from the phone that lost to the keyboard shows as denied', asy
   const { server, terminal, permission, getPermission } = await startSessionWithDialog('Bash', 1);
   await server.decidePermission(permission.id, { decision: 'approve' });
 
-  await terminal.playThrough('Interrupt');
+  await terminal.replayThroughHook('Interrupt');
 
   expect(await getPermission()).toMatchObject({ status: 'denied', unconfirmedDecision: null });
 });
@@ -175,7 +179,7 @@ test("an answer from the phone becomes the question's input", async () => {
 test('an answer at the keyboard settles the question', async () => {
   const { terminal, output, listAnswers } = await startSessionWithDialog('AskUserQuestion');
 
-  await terminal.playUntil('PreToolUse', 'Agent');
+  await terminal.replayUntilHook('PreToolUse', 'Agent');
 
   expect(await output).toBeNull();
   expect(await listAnswers()).toEqual(['B']);
@@ -185,7 +189,7 @@ test("an answer from the phone that lost to the keyboard is replaced by the keyb
   const { terminal, answerQuestion, listAnswers } = await startSessionWithDialog('AskUserQuestion');
   await answerQuestion('A');
 
-  await terminal.playUntil('PreToolUse', 'Agent');
+  await terminal.replayUntilHook('PreToolUse', 'Agent');
 
   await expect.poll(async () => (await listAnswers()).at(-1)).toBe('B');
 });

@@ -32,7 +32,7 @@ test('a session appears with its repository and model when Claude Code starts', 
 test('the first prompt becomes the title of the running session', async () => {
   const { server, terminal, id } = await startRecordedSession();
 
-  await terminal.playThrough('UserPromptSubmit');
+  await terminal.replayThroughHook('UserPromptSubmit');
 
   await server.waitForSession(id, { status: 'running', title: 'one' });
 });
@@ -40,7 +40,7 @@ test('the first prompt becomes the title of the running session', async () => {
 test('only what the user typed becomes a user event', async () => {
   const { server, terminal, id } = await startRecordedSession();
 
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
   expect(await listTexts(server, id, 'user')).toEqual(['one', 'two']);
 });
@@ -57,7 +57,7 @@ test('a prompt that is typed during a turn becomes a user event', async () => {
 test("a subagent's events belong to the call that started it", async () => {
   const { server, terminal, id } = await startRecordedSession();
 
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
   const events = await server.listEvents(id);
   const subagentCall = events.find((event) => event.payload?.toolKind === 'subagent');
@@ -69,17 +69,17 @@ test("a subagent's events belong to the call that started it", async () => {
 test('the session stays running until its background subagent has ended', async () => {
   const { server, terminal, id } = await startRecordedSession();
 
-  await terminal.playThrough('Stop');
+  await terminal.replayThroughHook('Stop');
   expect(await server.getSession(id)).toMatchObject({ status: 'running' });
 
-  await terminal.playThrough('Stop');
+  await terminal.replayThroughHook('Stop');
   expect(await server.getSession(id)).toMatchObject({ status: 'idle', isUnread: true });
 });
 
 test("each model request counts once, a subagent's included", async () => {
   const { server, terminal, id } = await startRecordedSession();
 
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
   expect(await sumInputTokens(server)).toBe(900);
   expect((await server.getSession(id)).spendUsd).toBeCloseTo((900 * 2 + 180 * 10) / 1_000_000, 8);
@@ -87,9 +87,9 @@ test("each model request counts once, a subagent's included", async () => {
 
 test('context use is the last request divided by the reported window', async () => {
   const { server, terminal, id } = await startRecordedSession();
-  await terminal.playThrough('Stop');
+  await terminal.replayThroughHook('Stop');
 
-  await terminal.playThrough('Stop', undefined, { context_window: { context_window_size: 400 } });
+  await terminal.replayThroughHook('Stop', undefined, { context_window: { context_window_size: 400 } });
 
   expect(await server.getSession(id)).toMatchObject({ contextUsedPct: 30 });
 });
@@ -98,7 +98,7 @@ test('a terminal that started before the server appears with its history at its 
   const server = await startFakeAgentServer();
   const terminal = new RecordedTerminal(server);
 
-  await terminal.sendHook(await terminal.playUntil('PreToolUse', 'Agent', { isReporting: false }));
+  await terminal.sendHook(await terminal.replayUntilHook('PreToolUse', 'Agent', { isReporting: false }));
 
   const id = await waitForExternalSession(server);
   expect(await listTexts(server, id, 'user')).toEqual(['one', 'two']);
@@ -106,9 +106,9 @@ test('a terminal that started before the server appears with its history at its 
 
 test('a forked conversation does not count its copied requests again', async () => {
   const { server, terminal } = await startRecordedSession();
-  await terminal.playThrough('SessionEnd');
+  await terminal.replayThroughHook('SessionEnd');
 
-  await new RecordedTerminal(server).playThrough('SessionEnd');
+  await new RecordedTerminal(server).replayThroughHook('SessionEnd');
 
   expect(await server.request('listSessions')).toHaveLength(2);
   expect(await sumInputTokens(server)).toBe(900);
@@ -117,10 +117,10 @@ test('a forked conversation does not count its copied requests again', async () 
 test('the result holds what changed during a turn, and not what changed before it', async () => {
   const { server, terminal, id } = await startRecordedSession();
   writeFileSync(join(server.repoPath, 'earlier.txt'), 'x\n');
-  await terminal.playThrough('PreToolUse', 'Write');
+  await terminal.replayThroughHook('PreToolUse', 'Write');
 
   writeFileSync(join(server.repoPath, 'b.txt'), 'b\n');
-  await terminal.playThrough('Interrupt');
+  await terminal.replayThroughHook('Interrupt');
 
   const { files } = await server.request('getResult', { params: { id } });
   expect(files).toMatchObject([{ path: 'b.txt', added: 1 }]);
@@ -130,7 +130,7 @@ test('an API error fails the session with its cause', async () => {
   const { server, terminal, id } = await startRecordedSession();
   const failure = { hook_event_name: 'StopFailure', error: 'authentication_failed' };
 
-  await terminal.playThrough('PreToolUse', 'Write', failure);
+  await terminal.replayThroughHook('PreToolUse', 'Write', failure);
 
   expect(await server.getSession(id)).toMatchObject({ status: 'failed', isInTerminal: true });
   expect(await server.listSystemCodes(id)).toEqual(['agent_unauthenticated']);
@@ -139,7 +139,7 @@ test('an API error fails the session with its cause', async () => {
 test("a hook input that names another conversation's file is refused", async () => {
   const server = await startFakeAgentServer();
 
-  const output = new RecordedTerminal(server).playThrough('SessionStart', undefined, {
+  const output = new RecordedTerminal(server).replayThroughHook('SessionStart', undefined, {
     session_id: randomUUID(),
   });
 

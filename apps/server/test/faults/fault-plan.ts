@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const CLIENT_COUNT = 2;
+const CLIENT_COUNT = 2;
 const STEP_COUNT = 8;
 const DECISION_COUNT = 16;
 

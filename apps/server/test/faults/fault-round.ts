@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { ACTIVE_SESSION_STATUSES, DEFAULT_AUTONOMY_POLICY, type Session } from '@pennant/shared';
 import { expect, onTestFinished, vi } from 'vitest';
 
-import { WAIT_OPTIONS } from '../sessions/session-client';
+import { WAIT_OPTIONS } from '../support/wait-options';
 import { FaultClient } from './fault-client';
 import { type FaultHost, FINAL_PROMPT, startFaultHost } from './fault-host';
 import type { FaultPlan, FaultStep, NetworkFault } from './fault-plan';

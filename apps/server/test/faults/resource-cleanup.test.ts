@@ -8,8 +8,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { SERVER_PACKAGE_DIRECTORY } from '../../src/package-info';
 import { readProcess } from '../../src/services/processes/process-table';
 import { startFakeAgentServer } from '../sessions/fake-agent-server';
-import { WAIT_OPTIONS } from '../sessions/session-client';
 import { attachTerminal } from '../support/terminal-client';
+import { WAIT_OPTIONS } from '../support/wait-options';
 
 const PNG_SIGNATURE = { base64Data: Buffer.from('89504e470d0a1a0a', 'hex').toString('base64') };
 

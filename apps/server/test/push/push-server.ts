@@ -3,8 +3,8 @@ import { expect, onTestFinished, vi } from 'vitest';
 
 import { type MockRelay, startMockRelay } from '../../dev/mock-relay';
 import { startFakeAgentServer } from '../sessions/fake-agent-server';
-import { WAIT_OPTIONS } from '../sessions/session-client';
 import type { TestServerOptions } from '../support/test-server';
+import { WAIT_OPTIONS } from '../support/wait-options';
 
 export const DEVICE_PARAMS = { deviceId: 'test-device' };
 export const IOS_REGISTRATION = { platform: 'ios', pushToken: 'ab'.repeat(32) } as const;

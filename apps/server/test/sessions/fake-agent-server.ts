@@ -5,8 +5,9 @@ import { expect, vi } from 'vitest';
 
 import { createTestRepo } from '../support/test-repo';
 import { startTestServer, type TestServerOptions } from '../support/test-server';
+import { WAIT_OPTIONS } from '../support/wait-options';
 import { FAKE_MODEL, FakeAgentAdapter } from './fake-agent-adapter';
-import { createSessionClient, WAIT_OPTIONS } from './session-client';
+import { createSessionClient } from './session-client';
 
 /** Starts a server whose agent the test drives. With `homeDirectory`, it restarts a closed one. */
 export async function startFakeAgentServer(options: TestServerOptions = {}) {

@@ -7,9 +7,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { childProcesses } from '../../src/db/schema/child-processes';
 import { findProcessTree, readProcess, readProcessTable } from '../../src/services/processes/process-table';
 import { startServerProcess } from '../support/server-process';
+import { WAIT_OPTIONS } from '../support/wait-options';
 import { createClaudeWorkspace, startClaudeServer } from './claude-server';
 import { startFakeAgentServer } from './fake-agent-server';
-import { createSessionClient, WAIT_OPTIONS } from './session-client';
+import { createSessionClient } from './session-client';
 
 const SESSION_COUNT = 10;
 const LONG_COMMAND = 'echo $$ > command.pid; sleep 600';

@@ -11,8 +11,7 @@ import {
 import { expect, vi } from 'vitest';
 
 import type { createApiClient } from '../support/api-client';
-
-export const WAIT_OPTIONS = { timeout: 45_000, interval: 20 };
+import { WAIT_OPTIONS } from '../support/wait-options';
 
 /** The session routes in the short form that tests use. */
 export function createSessionClient(

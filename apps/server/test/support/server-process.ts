@@ -19,7 +19,7 @@ interface ServerProcessOptions {
 let pendingBuild: Promise<unknown> | undefined;
 
 /** Builds the production bundle, once per test file, and resolves with the path of its entry. */
-export async function buildCli(): Promise<string> {
+async function buildCli(): Promise<string> {
   await (pendingBuild ??= promisify(execFile)(process.execPath, [
     join(SERVER_PACKAGE_DIRECTORY, 'build.js'),
   ]));

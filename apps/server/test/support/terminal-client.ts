@@ -43,7 +43,7 @@ export async function attachTerminal(
     chunks,
     getText,
     getColumnCount: () => screen.cols,
-    type: (data: string) => socket.emit('terminal:input', { terminalId, data }),
+    sendInput: (data: string) => socket.emit('terminal:input', { terminalId, data }),
     waitForText: (expected: string | RegExp) => expect.poll(getText).toMatch(expected),
     setAcknowledging(isEnabled: boolean) {
       isAcknowledging = isEnabled;

@@ -15,8 +15,6 @@ interface TestRepoOptions {
   hasRemote?: boolean;
 }
 
-export type TestRepo = ReturnType<typeof createTestRepo>;
-
 export function createTestRepo({
   parentDirectory = createTemporaryDirectory(),
   name = 'project',

@@ -1,8 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 20;
+import { pollUntil } from '../poll-until';
 
 /** Follows a JSONL file that an agent appends to, and passes each complete row to `handleRow` once. */
 export class JsonlReader<Row> {
@@ -21,13 +20,8 @@ export class JsonlReader<Row> {
   }
 
   /** Reads until `isComplete` returns true or `timeoutMs` has passed. */
-  async readUntil(isComplete: () => boolean, timeoutMs: number): Promise<void> {
-    const deadline = Date.now() + timeoutMs;
-    await this.readNewRows();
-    while (!isComplete() && Date.now() < deadline) {
-      await setTimeout(POLL_INTERVAL_MS);
-      await this.readNewRows();
-    }
+  readUntil(isComplete: () => boolean, timeoutMs: number): Promise<void> {
+    return pollUntil(() => this.readNewRows(), isComplete, timeoutMs);
   }
 
   private async readRows(): Promise<void> {

@@ -8,6 +8,7 @@ import { addAnswers, createClaudeAction, parseQuestions } from '../agents/claude
 import { type ClaudeToolUse, getString } from '../agents/claude/tool-use';
 import { readTextFile } from '../agents/read-text-file';
 import { FAILED_EVALUATION } from '../permissions/action-evaluator';
+import { createDenialMessage } from '../permissions/create-denial-message';
 import type { PermissionOutcome } from '../permissions/permission-broker';
 import { getPlansDirectory } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
@@ -64,9 +65,9 @@ export class ExternalRequests {
     const evaluation = await evaluator.evaluateAction(this.session.id, action);
     const { decision, description } = evaluation;
     const isTierOnly = decision.requiresApproval && decision.approvalReason === 'tier';
-    const isLeftToAgent =
+    const defersToAgentSettings =
       isTierOnly && autonomy.getPolicy().tier !== 'off' && evaluation !== FAILED_EVALUATION;
-    return decision.requiresApproval && !isLeftToAgent ? createAskOutput(description) : null;
+    return decision.requiresApproval && !defersToAgentSettings ? createAskOutput(description) : null;
   }
 
   /** A PermissionRequest input has no `tool_use_id`, and another hook may have rewritten its `tool_input`. */
@@ -182,8 +183,8 @@ export class ExternalRequests {
       return createDecisionOutput({ behavior: 'allow', updatedInput });
     }
     call.denialMessage = message;
-    const guidance = message ? `They said: ${message}` : 'Do not retry it or work around the denial.';
-    return createDecisionOutput({ behavior: 'deny', message: `The user denied this action. ${guidance}` });
+
+    return createDecisionOutput({ behavior: 'deny', message: createDenialMessage(message) });
   }
 
   private resolvePermission({ permissionId }: OpenCall, outcome: PermissionOutcome): void {

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { ExternalProcess } from '../../db/schema/external-sessions';
 import { FAILED_EVALUATION } from '../permissions/action-evaluator';
 import { readProcess } from '../processes/process-table';
-import { raceWithSignal } from '../sessions/runs/race-with-signal';
+import { raceWithSignal } from '../race-with-signal';
 import { AgentSettingsRecorder } from './agent-settings-recorder';
 import { readProcessState } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
@@ -35,7 +35,7 @@ export class ExternalService {
   private readonly settings: AgentSettingsRecorder;
   private readonly sessions = new Set<ExternalSession>();
   /** Sessions attach and detach one at a time. */
-  private readonly runExclusive = pLimit(1);
+  private readonly runExclusively = pLimit(1);
   private isStopped = false;
 
   constructor(dependencies: Omit<ExternalDependencies, 'externalStore'>) {
@@ -47,7 +47,7 @@ export class ExternalService {
 
   async start(): Promise<void> {
     for (const externalProcess of this.dependencies.externalStore.listProcesses()) {
-      this.runExclusive(() => this.recoverSession(externalProcess)).catch(this.logError);
+      this.runExclusively(() => this.recoverSession(externalProcess)).catch(this.logError);
     }
     // The server stays usable for its own sessions where the data directory cannot hold a socket.
     await this.socket.listen().catch(this.logError);
@@ -55,14 +55,14 @@ export class ExternalService {
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    await this.runExclusive(() =>
+    await this.runExclusively(() =>
       Promise.all([...this.sessions].map((session) => session.close().catch(this.logError))),
     );
     await Promise.all([this.socket.close(), this.settings.waitForLookups()]);
   }
 
   private readonly logError = (error: unknown): void => {
-    this.dependencies.logger.error({ err: error }, 'following a terminal session failed');
+    this.dependencies.logger.error({ err: error }, 'Failed to follow a terminal session');
   };
 
   private async respondToHook(call: HookCall): Promise<HookOutput> {
@@ -81,9 +81,11 @@ export class ExternalService {
   private async handleHook(call: HookCall): Promise<HookOutput> {
     const { input } = call;
     if (input.hook_event_name === 'SessionEnd') {
-      await this.runExclusive(async () => {
+      await this.runExclusively(async () => {
         const session = this.findSession(call);
-        await (session && this.detachSession(session));
+        if (session) {
+          await this.detachSession(session);
+        }
       });
       return null;
     }
@@ -93,7 +95,7 @@ export class ExternalService {
     if (isSpareProcess) {
       return null;
     }
-    const session = this.findSession(call) ?? (await this.runExclusive(() => this.attachSession(call)));
+    const session = this.findSession(call) ?? (await this.runExclusively(() => this.attachSession(call)));
     if (!session || this.isStopped) {
       return null;
     }
@@ -181,6 +183,6 @@ export class ExternalService {
   private pollSession(session: ExternalSession): Promise<void> {
     return isProcessAlive(session.externalProcess.pid) && !session.hasMovedToBackground()
       ? session.poll()
-      : this.runExclusive(() => this.detachSession(session));
+      : this.runExclusively(() => this.detachSession(session));
   }
 }

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 
 import type { ExternalProcess } from '../../db/schema/external-sessions';
 import type { TurnOutcome } from '../agents/agent-event';
+import { refreshBranch } from '../sessions/refresh-branch';
 import type { UsageRecorder } from '../usage/usage-service';
 import { readProcessState } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
@@ -27,7 +28,7 @@ function toFailedOutcome({ error, last_assistant_message }: HookInput): TurnOutc
 export class ExternalSession {
   readonly conversationId: string;
   /** Hook calls and polls run one at a time. So no dialog opens while a follow-up is being pasted. */
-  private readonly runExclusive = pLimit(1);
+  private readonly runExclusively = pLimit(1);
   private readonly requests: ExternalRequests;
   private readonly importer: TranscriptImporter;
   private readonly turns: ExternalTurns;
@@ -93,7 +94,9 @@ export class ExternalSession {
     await this.runTask(async () => {
       await this.importer.importRows();
       if (this.isTurnRunning) {
-        await (this.turns.hasEndedUnreported() ? this.endTurn({ status: 'completed' }) : undefined);
+        if (this.turns.hasMissedTurnEnd()) {
+          await this.endTurn({ status: 'completed' });
+        }
       } else if (this.pane && this.isProcessIdle() && (await this.followUps.sendThroughPane(this.pane))) {
         this.turns.startTurn();
       }
@@ -117,7 +120,7 @@ export class ExternalSession {
   }
 
   private runTask<Result>(task: () => Promise<Result>): Promise<Result | null> {
-    return this.runExclusive(() => (this.isClosed ? null : task()));
+    return this.runExclusively(() => (this.isClosed ? null : task()));
   }
 
   private async handleEvent({ input, signal }: HookCall): Promise<HookOutput> {
@@ -138,7 +141,9 @@ export class ExternalSession {
       case 'Stop':
         return this.handleStop(input, signal);
       case 'StopFailure':
-        await (input.agent_id ? undefined : this.endTurn(toFailedOutcome(input)));
+        if (!input.agent_id) {
+          await this.endTurn(toFailedOutcome(input));
+        }
         break;
       case 'Interrupt':
         await this.endTurn({ status: 'interrupted' });
@@ -179,7 +184,11 @@ export class ExternalSession {
     if (input.agent_id) {
       // A background subagent's dialog opens only after the hook has ended. So a key press ends it.
       const inputController = new AbortController();
-      const expireRequest = () => inputController.signal.aborted || this.expireRequest(dialog.toolCallId);
+      const expireRequest = () => {
+        if (!inputController.signal.aborted) {
+          this.expireRequest(dialog.toolCallId);
+        }
+      };
       waitForTerminalInput(pid, this.dependencies.config.agentEnvironment, inputController.signal).then(
         expireRequest,
         expireRequest,
@@ -194,7 +203,9 @@ export class ExternalSession {
     this.runTask(async () => {
       await this.importer.importUntil(() => !this.requests.isCallOpen(toolCallId));
       this.requests.expireCall(toolCallId);
-    }).catch((error: unknown) => this.dependencies.logger.error({ err: error }, 'expiring a request failed'));
+    }).catch((error: unknown) =>
+      this.dependencies.logger.error({ err: error }, 'Failed to expire a request'),
+    );
   }
 
   private async handleStop(input: HookInput, signal: AbortSignal): Promise<HookOutput> {
@@ -210,7 +221,7 @@ export class ExternalSession {
 
   private async endTurn(outcome: TurnOutcome): Promise<void> {
     await this.importer.importUntil(() => !this.requests.hasOpenDialog());
-    await Promise.all([this.importer.importRows('all'), this.turns.refreshBranch()]);
+    await Promise.all([this.importer.importRows('all'), refreshBranch(this.dependencies, this.sessionId)]);
     this.requests.expireCalls();
     this.turns.endTurn(outcome);
   }

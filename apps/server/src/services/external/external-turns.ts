@@ -1,6 +1,6 @@
 import type { ExternalProcess } from '../../db/schema/external-sessions';
 import type { TurnOutcome } from '../agents/agent-event';
-import { raceWithSignal } from '../sessions/runs/race-with-signal';
+import { raceWithSignal } from '../race-with-signal';
 import { isSessionActive } from '../sessions/session-store';
 import { readProcessState } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
@@ -40,7 +40,7 @@ export class ExternalTurns {
   }
 
   /** No hook call ends a turn while the server is down, or one whose prompt another hook blocks. */
-  hasEndedUnreported(): boolean {
+  hasMissedTurnEnd(): boolean {
     const state = readProcessState(this.externalProcess);
     return (
       state?.status === 'idle' &&
@@ -65,15 +65,5 @@ export class ExternalTurns {
         acceptsFollowUp: this.externalProcess.tmuxPane !== null,
       });
     });
-  }
-
-  /** The user or the agent may have switched the branch. */
-  async refreshBranch(): Promise<void> {
-    const { sessions, repoCatalog } = this.dependencies;
-    const { id, worktree } = this.session;
-    const location = await repoCatalog.locateDirectory(worktree);
-    if (location?.worktree === worktree && location.branch !== sessions.getRow(id).branch) {
-      sessions.updateSession(id, { branch: location.branch });
-    }
   }
 }

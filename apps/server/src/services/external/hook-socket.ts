@@ -52,7 +52,11 @@ export class HookSocket {
 
   private async respond(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const abortController = new AbortController();
-    response.once('close', () => response.writableEnded || abortController.abort());
+    response.once('close', () => {
+      if (!response.writableEnded) {
+        abortController.abort();
+      }
+    });
     try {
       const headers = parseInput(headersSchema, request.headers, 'headers');
       const output = await this.handleCall({
@@ -63,7 +67,7 @@ export class HookSocket {
       });
       response.end(output ? JSON.stringify(output) : '');
     } catch (error) {
-      this.context.logger.warn({ err: error }, 'handling a hook call failed');
+      this.context.logger.warn({ err: error }, 'Failed to handle a hook call');
       response.writeHead(500).end();
     }
   }

@@ -65,20 +65,11 @@ export class TmuxPane {
     const { paneId } = this.address;
     // In copy mode, or with synchronized panes, Enter would go elsewhere.
     const format = '#{cursor_x} #{cursor_y} #{||:#{pane_in_mode},#{pane_synchronized}}';
-    const [state = '', ...screenLines] = (
-      await this.runTmux([
-        'display-message',
-        '-p',
-        '-t',
-        paneId,
-        format,
-        ';',
-        'capture-pane',
-        '-ep',
-        '-t',
-        paneId,
-      ])
-    ).split('\n');
+    const commands = [
+      ['display-message', '-p', '-t', paneId, format, ';'],
+      ['capture-pane', '-ep', '-t', paneId],
+    ];
+    const [state = '', ...screenLines] = (await this.runTmux(commands.flat())).split('\n');
     const [cursorColumn = 0, cursorRow = 0, isInputRedirected] = state.split(' ').map(Number);
     return !isInputRedirected && isEmptyInputField(screenLines.slice(cursorRow), cursorColumn);
   }

@@ -1,15 +1,16 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 
 import { sumTokens } from '@pennant/shared';
 
 import type { SessionRow } from '../../db/schema/sessions';
 import { type AgentEvent, createContextEvent } from '../agents/agent-event';
 import { ClaudeTranscriptMapper, SDK_ENTRYPOINT } from '../agents/claude/transcript-mapper';
-import { toModelUsage } from '../agents/claude/usage-ledger';
+import { toModelUsage } from '../agents/claude/usage-tracker';
 import { readTextFile } from '../agents/read-text-file';
-import { CONTEXT_COMPACTED_DRAFT } from '../agents/system-drafts';
+import { pollUntil } from '../poll-until';
 import { createTitle } from '../sessions/create-title';
 import { SessionRecorder } from '../sessions/runs/session-recorder';
+import { createSystemEvent } from '../transcripts/system-events';
 import type { UsageRecorder } from '../usage/usage-service';
 import { getPlansDirectory } from './claude-files';
 import type { ExternalDependencies } from './external-dependencies';
@@ -21,7 +22,6 @@ import { getContentText, getPromptText, type TranscriptRow } from './transcript-
 const BATCH_ROW_COUNT = 100;
 /** Claude Code writes a row about 100 ms after the hook call that belongs to it. */
 const ROW_TIMEOUT_MS = 1000;
-const ROW_POLL_INTERVAL_MS = 20;
 
 /** Stores each row of a conversation's transcript files once, as the session's events, usage and context. */
 export class TranscriptImporter {
@@ -64,13 +64,8 @@ export class TranscriptImporter {
   }
 
   /** Imports rows until `isComplete` returns true, or for a limited time. */
-  async importUntil(isComplete: () => boolean): Promise<void> {
-    const deadline = Date.now() + ROW_TIMEOUT_MS;
-    await this.importRows();
-    while (!isComplete() && Date.now() < deadline) {
-      await setTimeout(ROW_POLL_INTERVAL_MS);
-      await this.importRows();
-    }
+  importUntil(isComplete: () => boolean): Promise<void> {
+    return pollUntil(() => this.importRows(), isComplete, ROW_TIMEOUT_MS);
   }
 
   waitForToolCall(toolCallId: string): Promise<void> {
@@ -116,7 +111,7 @@ export class TranscriptImporter {
     }
     if (row.type === 'system' && isMainAgent) {
       this.contextTokenCount = row.compactMetadata?.postTokens ?? 0;
-      return [{ type: 'transcript_event', event: CONTEXT_COMPACTED_DRAFT }];
+      return [{ type: 'transcript_event', event: createSystemEvent({ code: 'context_compacted' }) }];
     }
     // The turn's outcome carries the text of an API error.
     if (row.type !== 'assistant' || row.isApiErrorMessage) {

@@ -50,7 +50,11 @@ export class SleepInhibitor {
       stdio: ['pipe', 'ignore', 'ignore'],
     })
       .on('error', (error) => this.logFailure(error.message))
-      .on('exit', (exitCode) => exitCode && this.logFailure(`${program} exited with code ${exitCode}`));
+      .on('exit', (exitCode) => {
+        if (exitCode) {
+          this.logFailure(`${program} exited with code ${exitCode}`);
+        }
+      });
   }
 
   private releaseInhibitor(): void {

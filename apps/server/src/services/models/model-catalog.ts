@@ -89,7 +89,7 @@ export class ModelCatalog {
         .run();
       return list.models;
     } catch (error) {
-      logger.error({ err: error, agentType }, 'listing models failed');
+      logger.error({ err: error, agentType }, 'Failed to list models');
       return [];
     }
   }

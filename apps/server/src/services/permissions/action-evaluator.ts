@@ -61,7 +61,7 @@ export class ActionEvaluator {
       const state = { gateEnabled, spendUsd, spendCapUsd, hasUnpricedModel: unpricedModel !== null };
       return this.applyPolicy(classification, getAllowRuleTarget(action, repo), state);
     } catch (error) {
-      logger.error({ err: error, sessionId, toolName: action.toolName }, 'evaluating an action failed');
+      logger.error({ err: error, sessionId, toolName: action.toolName }, 'Failed to evaluate an action');
       return FAILED_EVALUATION;
     }
   }

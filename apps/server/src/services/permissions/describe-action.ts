@@ -1,14 +1,8 @@
-import { isAbsolute, relative } from 'node:path';
-
 import type { AgentAction } from '../agents/agent-action';
+import { getDisplayPath } from '../agents/describe-tool-call';
 
 function formatPaths(paths: string[], worktree: string): string {
-  return [...new Set(paths)]
-    .map((path) => {
-      const relativePath = isAbsolute(path) ? relative(worktree, path) : path;
-      return /^\.\.(\/|$)/.test(relativePath) ? path : relativePath || '.';
-    })
-    .join('\n');
+  return [...new Set(paths)].map((path) => getDisplayPath(path, worktree)).join('\n');
 }
 
 /** Returns what the user must see to decide on the action: the `detail` of its request. */

@@ -177,6 +177,6 @@ export class PermissionBroker {
   private publishRequest(row: PermissionRow): void {
     const { publisher, sessions } = this.dependencies;
     publisher.publishPermission(toInlinePermissionRequest(row));
-    sessions.updateSession(row.sessionId, {});
+    sessions.markSessionUpdated(row.sessionId);
   }
 }

@@ -47,7 +47,7 @@ export class QuestionBroker {
         database.insert(questions).values(question).run();
         publisher.publishQuestion(question);
       }
-      sessions.updateSession(sessionId, {});
+      sessions.markSessionUpdated(sessionId);
     });
     const answers = await Promise.all(
       pendingQuestions.map((question) => this.responses.waitForResponse(question, signal)),
@@ -112,7 +112,7 @@ export class QuestionBroker {
         message: answer ?? undefined,
         requestId: question.id,
       });
-      sessions.updateSession(question.sessionId, {});
+      sessions.markSessionUpdated(question.sessionId);
       publisher.runAfterCommit(() => this.responses.resolveRequest(question.id, answer));
     });
     return resolvedQuestion;

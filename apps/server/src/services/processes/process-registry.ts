@@ -53,13 +53,13 @@ export class ProcessRegistry {
     this.scheduleScan();
   }
 
-  /** Records new descendants and forgets exited processes. Never rejects. */
+  /** Records new descendants and removes exited processes. Never rejects. */
   scanProcesses(): Promise<void> {
     // Callers share a scan that has not started, so that a burst of calls costs two scans at most.
     this.queuedScan ??= this.runExclusively(async () => {
       this.queuedScan = undefined;
       await this.updateProcesses().catch((error: unknown) =>
-        this.logger.error({ err: error }, 'scanning child processes failed'),
+        this.logger.error({ err: error }, 'Failed to scan child processes'),
       );
       this.saveProcesses();
       clearTimeout(this.scanTimer);
@@ -101,7 +101,7 @@ export class ProcessRegistry {
     try {
       this.environmentTracker.deleteEarlierInstances();
     } catch (error) {
-      this.logger.error({ err: error }, 'deleting earlier server instances failed');
+      this.logger.error({ err: error }, 'Failed to delete earlier server instances');
     }
   }
 
@@ -118,7 +118,7 @@ export class ProcessRegistry {
         }
       }
     } catch (error) {
-      this.logger.error({ err: error }, 'searching process environments failed');
+      this.logger.error({ err: error }, 'Failed to search process environments');
     }
   }
 
@@ -164,7 +164,7 @@ export class ProcessRegistry {
       });
       this.storedProcesses = [...this.processes];
     } catch (error) {
-      this.logger.error({ err: error }, 'storing child processes failed');
+      this.logger.error({ err: error }, 'Failed to store child processes');
     }
   }
 
@@ -172,7 +172,7 @@ export class ProcessRegistry {
     try {
       process.kill(pid, signal);
     } catch (error) {
-      this.logger.debug({ err: error, pid, signal }, 'process exited or belongs to another user');
+      this.logger.debug({ err: error, pid, signal }, 'Failed to signal a process');
     }
   }
 }

@@ -43,5 +43,5 @@ export function getFirstOccurrence(rule: RecurrenceRule): Date {
   const anchor = new Date(rule.anchorAt);
   const weekday = anchor.toLocaleDateString('en-US', { timeZone: rule.timeZone, weekday: 'short' });
   const isSkipped = rule.recurrence === 'weekdays' && ['Sat', 'Sun'].includes(weekday);
-  return (isSkipped && getNextOccurrence(rule, anchor)) || anchor;
+  return isSkipped ? (getNextOccurrence(rule, anchor) ?? anchor) : anchor;
 }

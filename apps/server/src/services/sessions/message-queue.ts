@@ -61,7 +61,7 @@ export class MessageQueue {
       throw new ApiError('message_already_delivered', `message ${messageId} has left the queue`);
     }
     database.delete(queuedMessages).where(eq(queuedMessages.id, messageId)).run();
-    sessions.updateSession(sessionId, {});
+    sessions.markSessionUpdated(sessionId);
   }
 
   /**
@@ -79,7 +79,7 @@ export class MessageQueue {
         this.setState([id], 'recorded');
         const payload = attachments.length > 0 ? { attachments } : undefined;
         transcripts.appendEvent(sessionId, { kind: 'user', text, payload });
-        sessions.updateSession(sessionId, {});
+        sessions.markSessionUpdated(sessionId);
       });
     }
     return rows.slice(0, nextIndex + 1).map(toQueuedMessage);

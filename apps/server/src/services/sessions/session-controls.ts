@@ -3,6 +3,7 @@ import { ApiError, type SessionUpdate, type SystemEventCode } from '@pennant/sha
 import type { SessionRow } from '../../db/schema/sessions';
 import type { AgentAdapter } from '../agents/agent-adapter';
 import type { ModelCatalog } from '../models/model-catalog';
+import { quoteShellWord } from '../quote-shell-word';
 import type { TranscriptStore } from '../transcripts/transcript-store';
 import type { ChangePublisher } from './change-publisher';
 import type { RunSupervisor } from './runs/run-supervisor';
@@ -22,8 +23,9 @@ interface SessionControlsDependencies {
   getAdapter: (session: SessionRow) => AgentAdapter;
 }
 
-function quoteShellWord(word: string): string {
-  return /^[\w./:-]+$/.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`;
+/** Quotes only the words that need it, because the user reads the command. */
+function formatCommand(words: string[]): string {
+  return words.map((word) => (/^[\w./:-]+$/.test(word) ? word : quoteShellWord(word))).join(' ');
 }
 
 /** The controls in a session's menu. */
@@ -64,9 +66,10 @@ export class SessionControls {
     const { sessions, supervisor } = this.dependencies;
     const session = sessions.getRow(sessionId);
     assertNotInTerminal(session);
-    await (session.status === 'starting'
-      ? this.stopSession(sessionId)
-      : supervisor.findRun(sessionId)?.interruptTurn());
+    if (session.status === 'starting') {
+      return this.stopSession(sessionId);
+    }
+    await supervisor.findRun(sessionId)?.interruptTurn();
   }
 
   /** Ends the agent process, and returns the shell command that resumes its conversation. */
@@ -79,7 +82,7 @@ export class SessionControls {
     }
     await this.endRun(session, 'session_released');
     const resumeArguments = getAdapter(session).getResumeArguments(session.conversationId);
-    return `cd ${quoteShellWord(session.worktree)} && ${resumeArguments.map(quoteShellWord).join(' ')}`;
+    return `${formatCommand(['cd', session.worktree])} && ${formatCommand(resumeArguments)}`;
   }
 
   private async endRun(session: SessionRow, code: SystemEventCode): Promise<void> {

@@ -66,7 +66,7 @@ export class SessionStore {
     this.publisher.publishListChange(session.id);
   }
 
-  /** Also sets `updatedAt`, so empty `changes` record a change in the session's requests or messages. */
+  /** Also sets `updatedAt`. */
   updateSession(sessionId: string, changes: Partial<SessionRow>): void {
     this.database
       .update(sessions)
@@ -78,6 +78,11 @@ export class SessionStore {
     } else {
       this.publisher.publishListChange(sessionId);
     }
+  }
+
+  /** Records a change in the session's requests or messages, which other tables hold. */
+  markSessionUpdated(sessionId: string): void {
+    this.updateSession(sessionId, {});
   }
 
   /** Reading is not activity, so it keeps `updatedAt`. */

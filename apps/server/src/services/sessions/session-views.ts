@@ -24,7 +24,12 @@ function groupBySessionId<Row extends { sessionId: string }>(rows: Row[]): Map<s
 function createJsonArray(elements: Buffer[]): Buffer<ArrayBuffer> {
   const comma = Buffer.from(',');
   const chunks: Buffer[] = [Buffer.from('[')];
-  elements.forEach((element, index) => (index === 0 ? chunks.push(element) : chunks.push(comma, element)));
+  for (const element of elements) {
+    if (chunks.length > 1) {
+      chunks.push(comma);
+    }
+    chunks.push(element);
+  }
   return Buffer.concat([...chunks, Buffer.from(']')]);
 }
 

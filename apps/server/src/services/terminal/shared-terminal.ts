@@ -65,7 +65,11 @@ export class SharedTerminal {
     });
     this.screen.loadAddon(this.serializer);
     // Carries the clients' input, and the emulator's replies to queries such as the cursor position.
-    this.screen.onData((data) => this.hasExited || this.pty.write(data));
+    this.screen.onData((data) => {
+      if (!this.hasExited) {
+        this.pty.write(data);
+      }
+    });
     this.pty.onData((data) => this.handleOutput(data));
     this.pty.onExit(({ exitCode, signal }) => this.handleExit(signal ? 128 + signal : exitCode));
   }

@@ -31,7 +31,11 @@ export class TerminalService {
         workingDirectory,
         environment: { LANG: process.platform === 'darwin' ? 'en_US.UTF-8' : 'C.UTF-8', ...environment },
         size: { cols, rows },
-        onExit: () => this.terminals.get(sessionId) === terminal && this.terminals.delete(sessionId),
+        onExit: () => {
+          if (this.terminals.get(sessionId) === terminal) {
+            this.terminals.delete(sessionId);
+          }
+        },
       });
     }
     this.terminals.delete(sessionId);

@@ -15,7 +15,7 @@ const TEXT_BY_CODE: Record<SystemEventCode, (detail: string) => string> = {
   context_compacted: () => 'The conversation was compacted.',
   conversation_restarted: () =>
     'The agent no longer has this conversation, so it continues without the earlier messages.',
-  model_retrying: (status) => `The model is unavailable (${status}). Retrying.`,
+  model_retrying: (status) => `The model request failed${status ? ` with HTTP ${status}` : ''}. Retrying.`,
   turn_interrupted: () => 'Interrupted.',
   session_stopped: () => 'Stopped. Send a message to resume.',
   session_resumed: () => 'Resumed.',

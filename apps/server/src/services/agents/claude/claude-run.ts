@@ -13,6 +13,7 @@ import {
   type SDKUserMessage,
 } from '@anthropic-ai/claude-agent-sdk/core';
 
+import { getErrorMessage } from '../../../errors';
 import type { AgentMessage, AgentRun, AgentRunOptions, AgentSink } from '../agent-adapter';
 import type { AgentEvent, TurnOutcome } from '../agent-event';
 import { AgentProcess } from '../agent-process';
@@ -24,7 +25,7 @@ import { ClaudePermissionHandler, SHELL_INSTRUCTIONS } from './permission-handle
 import { SubagentUsageReader } from './subagent-usage-reader';
 import { SERVER_TOOL_NAMESPACE } from './tool-use';
 import { ClaudeTranscriptMapper, SDK_ENTRYPOINT } from './transcript-mapper';
-import { UsageLedger } from './usage-ledger';
+import { UsageTracker } from './usage-tracker';
 
 /** The first retry can succeed with a refreshed login. Claude Code's later ones only delay the failure. */
 const MAX_AUTHENTICATION_ATTEMPTS = 2;
@@ -38,7 +39,7 @@ const UNAUTHENTICATED_OUTCOME: TurnOutcome = {
 export class ClaudeRun implements AgentRun {
   private readonly userMessages = new PassThrough({ objectMode: true });
   private readonly emit = (event: AgentEvent) => this.sink.handleEvent(event);
-  private readonly ledger = new UsageLedger(this.emit);
+  private readonly usageTracker = new UsageTracker(this.emit);
   private readonly messageHandler: ClaudeMessageHandler;
   private readonly query: Query;
   private readonly initialized: Promise<void>;
@@ -62,10 +63,10 @@ export class ClaudeRun implements AgentRun {
     };
     this.messageHandler = new ClaudeMessageHandler(
       new ClaudeTranscriptMapper(context),
-      this.ledger,
+      this.usageTracker,
       this.emit,
     );
-    const subagentUsageReader = new SubagentUsageReader(this.ledger);
+    const subagentUsageReader = new SubagentUsageReader(this.usageTracker);
     const permissionHandler = new ClaudePermissionHandler(
       sink,
       context,
@@ -141,7 +142,7 @@ export class ClaudeRun implements AgentRun {
     const usage = await this.query.usage_EXPERIMENTAL_MAY_CHANGE_DO_NOT_RELY_ON_THIS_API_YET({
       skipBehaviors: true,
     });
-    this.ledger.setBaseline(usage.session.model_usage);
+    this.usageTracker.setBaseline(usage.session.model_usage);
     convertPlanUsage(usage).forEach(this.emit);
   }
 
@@ -153,7 +154,7 @@ export class ClaudeRun implements AgentRun {
         this.trackTurn(message);
       }
     } catch (error) {
-      streamErrorMessage = error instanceof Error ? error.message : String(error);
+      streamErrorMessage = getErrorMessage(error);
     }
 
     await this.process?.terminate();

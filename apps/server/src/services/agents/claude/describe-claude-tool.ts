@@ -18,31 +18,35 @@ export function describeClaudeTool(toolUse: ClaudeToolUse, context: DiffContext)
   const serverToolName = getServerToolName(toolUse);
   if (serverToolName) return describeServerTool(serverToolName, input);
 
-  function describe(toolKind: ToolKind, target: string, text = formatToolInput(input)): ToolCallDescription {
+  function describeCall(
+    toolKind: ToolKind,
+    target: string,
+    text = formatToolInput(input),
+  ): ToolCallDescription {
     return { toolName: name, toolKind, target, text };
   }
 
   switch (name) {
     case 'Bash':
-      return describe('shell', getString(input, 'command'), getString(input, 'command'));
+      return describeCall('shell', getString(input, 'command'), getString(input, 'command'));
     case 'Read':
-      return describe('read', getDisplayPath(getFilePath(toolUse), context.worktree));
+      return describeCall('read', getDisplayPath(getFilePath(toolUse), context.worktree));
     case 'Grep':
     case 'Glob':
-      return describe('search', getString(input, 'pattern'));
+      return describeCall('search', getString(input, 'pattern'));
     case 'Edit':
     case 'Write':
     case 'NotebookEdit': {
       const diff = createEditDiff(toolUse, context);
-      return { ...describe('edit', diff.path, `file_path: ${diff.path}`), diffs: [diff] };
+      return { ...describeCall('edit', diff.path, `file_path: ${diff.path}`), diffs: [diff] };
     }
     case 'WebFetch':
-      return describe('web', getString(input, 'url'));
+      return describeCall('web', getString(input, 'url'));
     case 'WebSearch':
-      return describe('web', getString(input, 'query'));
+      return describeCall('web', getString(input, 'query'));
     case 'Agent':
     case 'Task':
-      return describe('subagent', getString(input, 'description'), getString(input, 'prompt'));
+      return describeCall('subagent', getString(input, 'description'), getString(input, 'prompt'));
     case 'TodoWrite': {
       const items = getObjects(input, 'todos').map((todo) => ({
         text: getString(todo, 'content'),
@@ -55,7 +59,10 @@ export function describeClaudeTool(toolUse: ClaudeToolUse, context: DiffContext)
     case 'TaskUpdate':
     case 'TaskGet':
     case 'TaskList':
-      return describe('todo', getString(input, 'subject') || getString(input, 'status').replace('_', ' '));
+      return describeCall(
+        'todo',
+        getString(input, 'subject') || getString(input, 'status').replace('_', ' '),
+      );
     case 'AskUserQuestion': {
       const questions = getObjects(input, 'questions').map((question) => getString(question, 'question'));
       return describeQuestions(name, questions);

@@ -8,11 +8,11 @@ import type {
 } from '@anthropic-ai/claude-agent-sdk/core';
 import { sumTokens } from '@pennant/shared';
 
+import { createSystemEvent } from '../../transcripts/system-events';
 import { createContextEvent, type AgentEvent } from '../agent-event';
-import { CONTEXT_COMPACTED_DRAFT, createRetryDraft } from '../system-drafts';
 import { convertCommands, convertRateLimitEvent } from './convert-metadata';
 import type { ClaudeTranscriptMapper } from './transcript-mapper';
-import { toModelUsage, type MessageUsage, type UsageLedger } from './usage-ledger';
+import { toModelUsage, type MessageUsage, type UsageTracker } from './usage-tracker';
 
 /** Some tool calls, such as a forked skill's, never appear in the message stream. */
 const TOOL_USE_TIMEOUT_MS = 2000;
@@ -28,7 +28,7 @@ export class ClaudeMessageHandler {
 
   constructor(
     private readonly mapper: ClaudeTranscriptMapper,
-    private readonly ledger: UsageLedger,
+    private readonly usageTracker: UsageTracker,
     private readonly emit: (event: AgentEvent) => void,
   ) {}
 
@@ -52,7 +52,7 @@ export class ClaudeMessageHandler {
         this.handleResult(message);
         break;
       case 'conversation_reset':
-        this.ledger.setBaseline({});
+        this.usageTracker.setBaseline({});
         this.updateContext(0);
         break;
       case 'rate_limit_event':
@@ -100,7 +100,7 @@ export class ClaudeMessageHandler {
     // The turn's outcome carries the text of an API error.
     if (error) return;
     if (parent_tool_use_id === null) this.recordMainUsage(message, message.usage);
-    else this.ledger.recordRequest(message.id, toModelUsage(message.model, message.usage));
+    else this.usageTracker.recordRequest(message.id, toModelUsage(message.model, message.usage));
 
     this.mapper.mapMessage(message, { parentToolCallId: parent_tool_use_id ?? undefined }).forEach(this.emit);
     for (const block of message.content) {
@@ -121,10 +121,13 @@ export class ClaudeMessageHandler {
       case 'api_retry':
         this.streamingMessage = null;
         if (message.attempt > 1 || message.error === 'authentication_failed') break;
-        this.emit({ type: 'transcript_event', event: createRetryDraft(message.error_status) });
+        this.emit({
+          type: 'transcript_event',
+          event: createSystemEvent({ code: 'model_retrying', detail: message.error_status?.toString() }),
+        });
         break;
       case 'compact_boundary':
-        this.emit({ type: 'transcript_event', event: CONTEXT_COMPACTED_DRAFT });
+        this.emit({ type: 'transcript_event', event: createSystemEvent({ code: 'context_compacted' }) });
         this.updateContext(message.compact_metadata.post_tokens ?? 0);
         break;
       case 'local_command_output':
@@ -139,11 +142,11 @@ export class ClaudeMessageHandler {
 
   private handleResult(result: SDKResultMessage): void {
     this.streamingMessage = null;
-    this.ledger.reconcile(result.modelUsage);
+    this.usageTracker.reconcile(result.modelUsage);
   }
 
   private recordMainUsage({ id, model }: { id: string; model: string }, usage: MessageUsage): void {
-    const tokenCount = sumTokens(this.ledger.recordRequest(id, toModelUsage(model, usage)));
+    const tokenCount = sumTokens(this.usageTracker.recordRequest(id, toModelUsage(model, usage)));
     // The output of a local command is an assistant message without usage.
     if (tokenCount > 0 && tokenCount !== this.contextTokenCount) this.updateContext(tokenCount);
   }

@@ -3,9 +3,9 @@ import path from 'node:path';
 import type { BaseHookInput } from '@anthropic-ai/claude-agent-sdk/core';
 
 import { JsonlReader } from '../jsonl-reader';
-import { toModelUsage, type MessageUsage, type UsageLedger } from './usage-ledger';
+import { toModelUsage, type MessageUsage, type UsageTracker } from './usage-tracker';
 
-/** After this, the ledger's reconciliation at the end of the turn counts what is missing. */
+/** After this, `UsageTracker.reconcile` at the end of the turn counts what is missing. */
 const WAIT_TIMEOUT_MS = 3000;
 
 interface TranscriptRow {
@@ -23,7 +23,7 @@ interface SubagentTranscript {
 export class SubagentUsageReader {
   private readonly transcriptsByPath = new Map<string, SubagentTranscript>();
 
-  constructor(private readonly ledger: UsageLedger) {}
+  constructor(private readonly usageTracker: UsageTracker) {}
 
   /** Records usage up to the request that made `toolUseId`, or up to the final response when that is null. */
   async recordUsage(hookInput: BaseHookInput, toolUseId: string | null): Promise<void> {
@@ -43,7 +43,7 @@ export class SubagentUsageReader {
   private openTranscript(filePath: string): SubagentTranscript {
     const reader = new JsonlReader<TranscriptRow>(filePath, ({ type, message }) => {
       if (type !== 'assistant') return;
-      this.ledger.recordRequest(message.id, toModelUsage(message.model, message.usage));
+      this.usageTracker.recordRequest(message.id, toModelUsage(message.model, message.usage));
       const toolUseIds = message.content.flatMap((block) => block.id ?? []);
       for (const toolUseId of toolUseIds) transcript.toolUseIds.add(toolUseId);
       transcript.hasFinalResponse = toolUseIds.length === 0;

@@ -1,10 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { createSystemEvent } from '../../transcripts/system-events';
 import type { AgentMessage, AgentRun, AgentRunOptions, AgentSink } from '../agent-adapter';
 import { createContextEvent, type AgentEvent } from '../agent-event';
 import { describePlan } from '../describe-tool-call';
 import { requestAnswers, UNANSWERED_QUESTION_MESSAGE } from '../request-authorization';
-import { createRetryDraft } from '../system-drafts';
 import { CodexConnection } from './codex-connection';
 import { CodexTranscript, getSpawnedSubagent } from './codex-transcript';
 import { COMPACT_COMMAND, convertRateLimits, convertSkills, createUserInput } from './convert-metadata';
@@ -231,7 +231,7 @@ export class CodexRun implements AgentRun {
     const httpStatus = getHttpStatus(error);
     if (this.hasReportedRetry || httpStatus === 401) return;
     this.hasReportedRetry = true;
-    this.transcript.addDraft(createRetryDraft(httpStatus));
+    this.transcript.addDraft(createSystemEvent({ code: 'model_retrying', detail: httpStatus?.toString() }));
   }
 
   /** Codex ends its turn with the plan, so the decision starts another. */

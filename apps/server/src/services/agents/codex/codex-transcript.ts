@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import type { ToolKind, TranscriptEventDraft } from '@pennant/shared';
 
+import { createSystemEvent } from '../../transcripts/system-events';
 import type { AgentEvent } from '../agent-event';
 import { createToolCallDraft, describeTodoList, type ToolCallDescription } from '../describe-tool-call';
-import { CONTEXT_COMPACTED_DRAFT } from '../system-drafts';
 import { createFileEditAction, type FileEditAction } from './convert-file-changes';
 import type { ServerParams, ThreadItem } from './protocol';
 import { unwrapShellCommand } from './unwrap-shell-command';
@@ -105,7 +105,8 @@ export class CodexTranscript {
         this.addResult(item.id, '[image]', false);
         break;
       case 'contextCompaction':
-        if (!this.subagentsByThreadId.has(threadId)) this.addDraft(CONTEXT_COMPACTED_DRAFT);
+        if (!this.subagentsByThreadId.has(threadId))
+          this.addDraft(createSystemEvent({ code: 'context_compacted' }));
         break;
     }
   }

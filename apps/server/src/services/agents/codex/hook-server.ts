@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 
+import { quoteShellWord } from '../../quote-shell-word';
 import type { ActionAuthorization } from '../agent-adapter';
 import type { HookInput } from './protocol';
 
@@ -71,8 +72,4 @@ export class HookServer {
       return { isAllowed: false, message: `The approval check failed: ${error}` };
     }
   }
-}
-
-function quoteShellWord(word: string): string {
-  return `'${word.replaceAll("'", `'\\''`)}'`;
 }

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '../../../errors';
 import type { AgentEvent, TurnOutcome } from '../agent-event';
 import type { CodexConnection } from './codex-connection';
 
@@ -36,8 +37,7 @@ export class TurnTracker {
     try {
       await task();
     } catch (error) {
-      const message = error instanceof Error ? error.message : String(error);
-      this.outcome = { status: 'failed', code: 'agent_failed', message };
+      this.outcome = { status: 'failed', code: 'agent_failed', message: getErrorMessage(error) };
     }
     this.taskCount -= 1;
     this.endIfIdle();

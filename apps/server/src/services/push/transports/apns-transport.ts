@@ -5,7 +5,7 @@ import type { PushPayload } from '@pennant/shared';
 import type { ApnsClient, NotificationOptions } from 'apns2';
 
 import type { ApnsConfig } from '../../../config';
-import { raceWithSignal } from '../../sessions/runs/race-with-signal';
+import { raceWithSignal } from '../../race-with-signal';
 import { classifyHttpStatus, createNetworkError, DeliveryError } from './delivery-error';
 import { classifyApnsReason, getAlertOptions, type IosTransport } from './ios-transport';
 

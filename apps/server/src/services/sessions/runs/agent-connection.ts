@@ -8,7 +8,7 @@ import type { AutonomyStore } from '../../autonomy/autonomy-store';
 import type { ServiceContext } from '../../service-context';
 import type { UsageService } from '../../usage/usage-service';
 import { createAutonomyInstructions } from './agent-instructions';
-import { raceWithSignal } from './race-with-signal';
+import { raceWithSignal } from '../../race-with-signal';
 import { RunSink, type RunSinkDependencies } from './run-sink';
 import { SessionRecorder, type SessionRecorderDependencies } from './session-recorder';
 
@@ -133,7 +133,7 @@ export class AgentConnection {
     } catch (error) {
       this.dependencies.logger.warn(
         { err: error, sessionId: this.sessionId },
-        'agent process did not respond',
+        'The agent process did not respond',
       );
     }
   }

@@ -1,8 +1,8 @@
-/** Bounds the number of agent processes. Launches get a slot in order, and idle agents yield theirs. */
+/** Bounds the number of agent processes. Launches get a slot in order, and idle agents are evicted. */
 export class AgentSlots {
   private usedSlotCount = 0;
   private readonly waiters = new Set<() => void>();
-  private readonly idleHolders = new Set<() => void>();
+  private readonly evictionCallbacks = new Set<() => void>();
 
   constructor(private readonly slotCount: number) {}
 
@@ -23,7 +23,7 @@ export class AgentSlots {
         this.waiters.delete(resolve);
         reject(signal.reason);
       });
-      this.evictIdleHolder();
+      this.evictIdleRun();
     });
   }
 
@@ -37,19 +37,19 @@ export class AgentSlots {
     }
   }
 
-  /** Calls `evict` when a launch needs the slot. Returns a function that withdraws the offer. */
-  offerSlot(evict: () => void): () => void {
-    this.idleHolders.add(evict);
+  /** Calls `evict` when a launch needs the slot. Returns a function that unregisters it. */
+  registerIdleRun(evict: () => void): () => void {
+    this.evictionCallbacks.add(evict);
     if (this.waiters.size > 0) {
-      this.evictIdleHolder();
+      this.evictIdleRun();
     }
-    return () => this.idleHolders.delete(evict);
+    return () => this.evictionCallbacks.delete(evict);
   }
 
-  private evictIdleHolder(): void {
-    const [evictLongestIdle] = this.idleHolders;
+  private evictIdleRun(): void {
+    const [evictLongestIdle] = this.evictionCallbacks;
     if (evictLongestIdle) {
-      this.idleHolders.delete(evictLongestIdle);
+      this.evictionCallbacks.delete(evictLongestIdle);
       evictLongestIdle();
     }
   }

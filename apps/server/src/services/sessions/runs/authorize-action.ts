@@ -1,5 +1,6 @@
 import type { AgentAction } from '../../agents/agent-action';
 import type { ActionEvaluator } from '../../permissions/action-evaluator';
+import { createDenialMessage } from '../../permissions/create-denial-message';
 import type { PermissionBroker } from '../../permissions/permission-broker';
 import type { SessionStore } from '../session-store';
 import type { AllowedBy } from './session-recorder';
@@ -44,8 +45,7 @@ export async function authorizeAction(
     return EXPIRED_RESULT;
   }
   if (status === 'denied') {
-    const guidance = message ? `They said: ${message}` : 'Do not retry it or work around the denial.';
-    return { isAllowed: false, message: `The user denied this action. ${guidance}` };
+    return { isAllowed: false, message: createDenialMessage(message) };
   }
   if (action.kind === 'plan') {
     sessions.updateSession(sessionId, { planMode: false });

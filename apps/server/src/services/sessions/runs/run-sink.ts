@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import type { Logger } from 'pino';
 
-import { isStorageFullError, STORAGE_FULL_MESSAGE } from '../../../errors';
+import { getErrorMessage, isStorageFullError, STORAGE_FULL_MESSAGE } from '../../../errors';
 import type { AgentAction } from '../../agents/agent-action';
 import type { ActionAuthorization, AgentQuestion, AgentSink } from '../../agents/agent-adapter';
 import type { AgentEvent, TurnOutcome } from '../../agents/agent-event';
@@ -18,12 +18,8 @@ export interface RunSinkDependencies extends AuthorizationDependencies {
 }
 
 export function toFailedOutcome(error: unknown): TurnOutcome {
-  const message = error instanceof Error ? error.message : String(error);
-  return {
-    status: 'failed',
-    code: 'agent_failed',
-    message: isStorageFullError(error) ? STORAGE_FULL_MESSAGE : message,
-  };
+  const message = isStorageFullError(error) ? STORAGE_FULL_MESSAGE : getErrorMessage(error);
+  return { status: 'failed', code: 'agent_failed', message };
 }
 
 /** Receives the output of one agent process and tracks its state. Emits `change` when that state changes. */
@@ -93,12 +89,17 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
         return this.openTurn();
       case 'conversation_started':
         this.hasConversation = true;
-        return void this.emit('change');
+        this.emit('change');
+        return;
       case 'turn_ended':
-        return this.isTurnOpen ? this.endTurn(event.outcome) : undefined;
+        if (this.isTurnOpen) {
+          this.endTurn(event.outcome);
+        }
+        return;
       case 'process_exited':
         this.exitOutcome = toFailedOutcome(event.errorMessage ?? 'The agent process exited.');
-        return void this.emit('change');
+        this.emit('change');
+        return;
     }
   }
 
@@ -127,7 +128,7 @@ export class RunSink extends EventEmitter<{ change: [] }> implements AgentSink {
 
   /** A run must not continue, or be allowed an action, with a transcript or a spend that is incomplete. */
   private handleWriteFailure(error: unknown): void {
-    this.dependencies.logger.error({ err: error, sessionId: this.sessionId }, 'storing agent output failed');
+    this.dependencies.logger.error({ err: error, sessionId: this.sessionId }, 'Failed to store agent output');
     this.endTurn(toFailedOutcome(error));
     this.writeFailureController.abort();
   }

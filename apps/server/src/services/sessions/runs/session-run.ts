@@ -6,10 +6,11 @@ import type { RepoCatalog } from '../../git/repo-catalog';
 import type { ChangeTracker } from '../../results/change-tracker';
 import type { StorageReserve } from '../../storage-reserve';
 import type { MessageQueue } from '../message-queue';
+import { refreshBranch } from '../refresh-branch';
 import type { SessionLifecycle } from '../session-lifecycle';
 import { AgentConnection, type AgentConnectionDependencies } from './agent-connection';
 import type { AgentSlots } from './agent-slots';
-import { raceWithSignal } from './race-with-signal';
+import { raceWithSignal } from '../../race-with-signal';
 import { toFailedOutcome } from './run-sink';
 import { prepareWorktree, type WorktreePreparerDependencies } from './worktree-preparer';
 
@@ -43,7 +44,7 @@ export class SessionRun {
       .then(() => this.runTurns())
       .catch((error: unknown) => this.failRun(toFailedOutcome(error)))
       .finally(() => this.releaseResources())
-      .catch((error: unknown) => dependencies.logger.error({ err: error, sessionId }, 'ending a run failed'));
+      .catch((error: unknown) => dependencies.logger.error({ err: error, sessionId }, 'Failed to end a run'));
   }
 
   get isEnding(): boolean {
@@ -138,7 +139,10 @@ export class SessionRun {
     }
     await sink.waitUntil(() => !sink.isTurnInProgress, this.signal);
     const outcome = sink.takeTurnOutcome();
-    await Promise.all([changeTracker.recordTurnEnd(session), this.refreshBranch()]);
+    await Promise.all([
+      changeTracker.recordTurnEnd(session),
+      refreshBranch(this.dependencies, this.sessionId),
+    ]);
     return outcome;
   }
 
@@ -157,30 +161,24 @@ export class SessionRun {
   private async waitForNextTurn(connection: AgentConnection): Promise<void> {
     const { slots, messageQueue } = this.dependencies;
     const hasWork = () => connection.sink.isTurnOpen || messageQueue.hasNextMessage(this.sessionId);
-    const endIdleRun = () => (hasWork() ? undefined : this.endRun());
+    const endIdleRun = () => {
+      if (!hasWork()) {
+        this.endRun();
+      }
+    };
     if (hasWork()) {
       return;
     }
     const idleTimer = setTimeout(endIdleRun, IDLE_TIMEOUT_MS);
-    const withdrawOffer = slots.offerSlot(endIdleRun);
+    const unregisterIdleRun = slots.registerIdleRun(endIdleRun);
     try {
       await connection.sink.waitUntil(() => hasWork() || connection.sink.hasExited, this.signal);
     } finally {
       clearTimeout(idleTimer);
-      withdrawOffer();
+      unregisterIdleRun();
     }
     if (connection.sink.hasExited) {
       endIdleRun();
-    }
-  }
-
-  /** The agent may have switched or renamed the branch. */
-  private async refreshBranch(): Promise<void> {
-    const { sessions, repoCatalog } = this.dependencies;
-    const { worktree, branch } = sessions.getRow(this.sessionId);
-    const location = await repoCatalog.locateDirectory(worktree);
-    if (location?.worktree === worktree && location.branch !== branch) {
-      sessions.updateSession(this.sessionId, { branch: location.branch });
     }
   }
 

@@ -42,9 +42,10 @@ async function waitForExitCode(child: ChildProcess, output: ShellOutputBuffer): 
       resolve(SPAWN_FAILURE_EXIT_CODE);
     });
     child.once('exit', (code, signal) => {
-      const finish = () => resolve(code ?? SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal ?? 'SIGKILL']);
-      drainTimer = setTimeout(finish, OUTPUT_DRAIN_TIMEOUT_MS);
-      child.once('close', finish);
+      const resolveExitCode = () =>
+        resolve(code ?? SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal ?? 'SIGKILL']);
+      drainTimer = setTimeout(resolveExitCode, OUTPUT_DRAIN_TIMEOUT_MS);
+      child.once('close', resolveExitCode);
     });
   });
   clearTimeout(drainTimer);
@@ -84,7 +85,7 @@ export class ShellRunner {
       try {
         write();
       } catch (error) {
-        logger.error({ err: error, sessionId: session.id }, 'storing shell output failed');
+        logger.error({ err: error, sessionId: session.id }, 'Failed to store shell output');
       }
     };
 

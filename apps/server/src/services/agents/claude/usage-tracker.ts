@@ -38,7 +38,7 @@ export function toModelUsage(model: string, usage: MessageUsage): ClaudeUsage {
  * Reports usage per request, and at the end of a turn whatever Claude Code's cumulative totals hold beyond
  * that: compaction and other requests that it does not stream.
  */
-export class UsageLedger {
+export class UsageTracker {
   private readonly usageByMessageId = new Map<string, ClaudeUsage>();
   /** The totals that a resumed conversation started with, and the remainders reported since. Null when unknown. */
   private accountedUsage: ClaudeUsage[] | null = null;

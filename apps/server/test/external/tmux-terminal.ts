@@ -6,14 +6,15 @@ import { expect, onTestFinished, vi } from 'vitest';
 
 import { createAgentAdapters } from '../../src/services/agents/create-agent-adapters';
 import { findProcessTree, readProcess, readProcessTable } from '../../src/services/processes/process-table';
-import { createSessionClient, WAIT_OPTIONS } from '../sessions/session-client';
+import { createSessionClient } from '../sessions/session-client';
 import { startTestServer } from '../support/test-server';
-import { createDeskWorkspace, installPlugin } from './desk-workspace';
+import { WAIT_OPTIONS } from '../support/wait-options';
+import { createPluginWorkspace, installPlugin } from './plugin-workspace';
 import { waitForExternalSession } from './recorded-terminal';
 
 /** Starts a server and a shell in a tmux server of its own, in a home directory that has the plugin. */
-export async function startDesk(serverOptions: Parameters<typeof startTestServer>[0] = {}) {
-  const workspace = await createDeskWorkspace();
+export async function startTmuxTerminal(serverOptions: Parameters<typeof startTestServer>[0] = {}) {
+  const workspace = await createPluginWorkspace();
   const { homeDirectory, environment, repo, launchDefaults, mockModel } = workspace;
   const dataDirectory = join(homeDirectory, 'server data');
   await installPlugin(environment, ['--config', `data_directory=${dataDirectory}`]);
@@ -61,6 +62,6 @@ export async function startDesk(serverOptions: Parameters<typeof startTestServer
   const listModelPrompts = () => mockModel.requests.findLast(({ isSideRequest }) => !isSideRequest)?.prompts;
 
   const client = createSessionClient(server, launchDefaults);
-  const desk = { readScreen, pressKeys, waitForScreen, submitLine, startClaude };
-  return { ...workspace, ...server, ...client, ...desk, listModelPrompts };
+  const terminal = { readScreen, pressKeys, waitForScreen, submitLine, startClaude };
+  return { ...workspace, ...server, ...client, ...terminal, listModelPrompts };
 }

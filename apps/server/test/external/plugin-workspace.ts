@@ -12,7 +12,7 @@ export const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../../../..');
 const CLAUDE_BINARY = `@anthropic-ai/claude-agent-sdk-${process.platform}-${process.arch}/claude`;
 
 /** A home directory in which the real `claude` is on PATH and starts without its first-run dialogs. */
-export async function createDeskWorkspace() {
+export async function createPluginWorkspace() {
   const workspace = await createClaudeWorkspace();
   const { homeDirectory, environment, repo } = workspace;
   symlinkSync(
