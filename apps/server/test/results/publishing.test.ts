@@ -33,6 +33,21 @@ test('refuses a commit when nothing is uncommitted', async () => {
   expect(response.body.error.code).toBe('nothing_to_commit');
 });
 
+test('refuses a commit that would stage an unresolved conflict', async () => {
+  const { server, params, repo, runTurn } = await createResultFixture({ files: { 'a.txt': 'a\n' } });
+  await runTurn(() => {
+    repo.writeFiles({ 'a.txt': 'stashed\n' });
+    repo.runGit('stash');
+    repo.commitFiles({ 'a.txt': 'committed\n' });
+    expect(() => repo.runGit('stash', 'pop')).toThrow();
+  });
+
+  const response = await server.send('commitChanges', { params, body: { message: 'Update a' } });
+
+  expect(response.body.error.message).toContain('unresolved conflicts');
+  expect(repo.runGit('status', '--short')).toBe('UU a.txt');
+});
+
 test("reports a commit hook's output", async () => {
   const { server, params, repo, runTurn } = await createResultFixture();
   writeFileSync(join(repo.path, '.git/hooks/pre-commit'), '#!/bin/sh\necho lint failed\nexit 1\n', {
@@ -82,19 +97,47 @@ test.each([
   expect(response.body.error.code).toBe(expectedCode);
 });
 
-test('opens a pull request with gh and keeps its URL', async () => {
+/** A session on `main`, in a repository with a remote, on a server whose `gh` prints a URL. */
+async function createPullRequestFixture() {
   const programDirectory = createTemporaryDirectory();
   writeFileSync(join(programDirectory, 'gh'), '#!/bin/sh\necho "https://git.example/pull/1?$4"\n', {
     mode: 0o755,
   });
   const environment = { PATH: `${programDirectory}:${createTestEnvironment(programDirectory).PATH}` };
-  const { server, params, runTurn, getResult } = await createResultFixture(
-    { hasRemote: true },
-    { environment },
-  );
-  await runTurn(() => {});
+  return createResultFixture({ hasRemote: true }, { environment });
+}
+
+test('opens a pull request with gh and keeps its URL', async () => {
+  const { server, params, repo, runTurn, getResult } = await createPullRequestFixture();
+  await runTurn(() => repo.runGit('switch', '-c', 'fix'));
 
   await server.request('openPullRequest', { params });
 
-  expect((await getResult()).pullRequestUrl).toBe('https://git.example/pull/1?--head=main');
+  expect((await getResult()).pullRequestUrl).toBe('https://git.example/pull/1?--head=fix');
+});
+
+test.each([
+  { branch: 'trunk', canOpenPullRequest: false },
+  { branch: 'main', canOpenPullRequest: true },
+])(
+  "canOpenPullRequest is $canOpenPullRequest on $branch when the remote's HEAD is trunk",
+  async ({ branch, canOpenPullRequest }) => {
+    const { repo, getResult } = await createPullRequestFixture();
+    repo.runGit('push', 'origin', 'main:trunk');
+    repo.runGit('remote', 'set-head', 'origin', 'trunk');
+    repo.runGit('switch', branch);
+
+    expect((await getResult()).worktreeState).toMatchObject({ canOpenPullRequest });
+  },
+);
+
+test('refuses a pull request from the default branch before it pushes', async () => {
+  const { server, params, repo, runTurn } = await createPullRequestFixture();
+  const remoteCommit = repo.runGit('rev-parse', 'HEAD');
+  await runTurn(() => repo.commitFiles({ 'a.txt': 'a\n' }));
+
+  const response = await server.send('openPullRequest', { params });
+
+  expect(response.body.error.message).toContain('default branch');
+  expect(repo.runGit('--git-dir', repo.remotePath, 'rev-parse', 'main')).toBe(remoteCommit);
 });

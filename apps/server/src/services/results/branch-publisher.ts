@@ -8,6 +8,9 @@ import { getCurrentBranch, getWorktreeStatus } from '../git/git-queries';
 
 const LITERAL_PATHS_FROM_INPUT = ['--pathspec-from-file=-', '--pathspec-file-nul'];
 
+/** Assumed when the remote's HEAD is unknown, as it is in a repository that was not cloned. */
+const COMMON_DEFAULT_BRANCHES = ['main', 'master'];
+
 function formatPathspecs(paths: string[]): string {
   return paths.map((path) => `:(literal)${path}`).join('\0');
 }
@@ -36,18 +39,21 @@ export class BranchPublisher {
       which('gh', { path: this.programSearchPath, nothrow: true }),
     ]);
     const hasRemote = remotes.length > 0;
+    const canOpenPullRequest =
+      hasRemote && branch !== null && ghPath !== null && !(await this.isDefaultBranch(worktree, branch));
     return {
       branch,
       hasUncommittedChanges: uncommittedPaths.length > 0,
       unpushedCommitCount: hasRemote ? Number(commitCount) : 0,
       hasRemote,
-      canOpenPullRequest: hasRemote && branch !== null && ghPath !== null,
+      canOpenPullRequest,
     };
   }
 
   /** Commits only `files`. Other changes in the worktree stay as they are, staged or not. */
   async commitFiles(worktree: string, files: ChangedFile[], message: string): Promise<void> {
     await this.requireBranch(worktree);
+    await this.assertNoConflicts(worktree);
     const paths = await this.listUncommittedPaths(worktree, files);
     if (paths.length === 0) {
       throw new ApiError(
@@ -83,8 +89,15 @@ export class BranchPublisher {
 
   /** Resolves with the pull request's URL. */
   async openPullRequest(worktree: string): Promise<string> {
-    await this.pushBranch(worktree);
     const branch = await this.requireBranch(worktree);
+    // The push would publish the commits that the pull request is meant to hold for review.
+    if (await this.isDefaultBranch(worktree, branch)) {
+      throw new ApiError(
+        'git_failed',
+        `branch ${branch} is the default branch; switch to another to open a pull request`,
+      );
+    }
+    await this.pushBranch(worktree);
     const output = await this.git.runProgram(
       'gh',
       worktree,
@@ -113,6 +126,25 @@ export class BranchPublisher {
       );
     }
     return branch;
+  }
+
+  private async isDefaultBranch(worktree: string, branch: string): Promise<boolean> {
+    const remote = await this.selectRemote(worktree, branch);
+    const defaultRef = await this.git.runGit(
+      worktree,
+      ['symbolic-ref', '--quiet', `refs/remotes/${remote}/HEAD`],
+      { allowedExitCodes: [1] },
+    );
+    return defaultRef
+      ? defaultRef === `refs/remotes/${remote}/${branch}`
+      : COMMON_DEFAULT_BRANCHES.includes(branch);
+  }
+
+  /** Staging a file would mark its conflict as resolved, with the conflict markers still in it. */
+  private async assertNoConflicts(worktree: string): Promise<void> {
+    if (await this.git.runGit(worktree, ['ls-files', '--unmerged'])) {
+      throw new ApiError('git_failed', `worktree ${worktree} has unresolved conflicts; resolve them first`);
+    }
   }
 
   private async listRemotes(worktree: string): Promise<string[]> {
