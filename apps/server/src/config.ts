@@ -1,12 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { hostname, totalmem, userInfo } from 'node:os';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
-import { parseEnv } from 'node:util';
 
 import { DEFAULT_PORT, nameSchema } from '@pennant/shared';
 import * as z from 'zod';
 
 import { OperatorError } from './errors';
+import { readEnvironmentFile } from './read-environment-file';
 import { parseInput } from './validation';
 
 type Environment = Record<string, string | undefined>;
@@ -64,26 +63,6 @@ const variablesSchema = z.object({
 function resolvePath(path: string, homeDirectory: string): string {
   // Neither a .env file nor a service manager expands these, as a shell would.
   return resolve(path.trim().replace(/^(~|\$HOME|\$\{HOME\})(?=\/|$)/, () => homeDirectory));
-}
-
-function readEnvironmentFile(path: string): Environment {
-  if (!existsSync(path)) {
-    return {};
-  }
-  const variables: Environment = {};
-  // Line by line, because parseEnv silently drops a malformed line or joins it to the next one.
-  for (const [index, rawLine] of readFileSync(path, 'utf8')
-    .split(/\r\n?|\n/)
-    .entries()) {
-    // trim() also removes a byte order mark.
-    const line = rawLine.trim();
-    if (/^(export )?\w+ *=/.test(line)) {
-      Object.assign(variables, parseEnv(`${line.replace(/ *= */, '=')}\n`));
-    } else if (line && !line.startsWith('#')) {
-      throw new OperatorError(`Line ${index + 1} of ${path} must be NAME=value, a # comment or empty.`);
-    }
-  }
-  return variables;
 }
 
 function splitVariables(environment: Environment) {

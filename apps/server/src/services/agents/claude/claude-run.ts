@@ -9,7 +9,6 @@ import {
   tool,
   type Query,
   type SDKMessage,
-  type SDKResultMessage,
   type SDKUserMessage,
 } from '@anthropic-ai/claude-agent-sdk/core';
 
@@ -25,16 +24,8 @@ import { ClaudePermissionHandler, SHELL_INSTRUCTIONS } from './permission-handle
 import { SubagentUsageReader } from './subagent-usage-reader';
 import { SERVER_TOOL_NAMESPACE } from './tool-use';
 import { ClaudeTranscriptMapper, SDK_ENTRYPOINT } from './transcript-mapper';
+import { getResultOutcome, isAuthenticationFailure, UNAUTHENTICATED_OUTCOME } from './turn-outcome';
 import { UsageTracker } from './usage-tracker';
-
-/** The first retry can succeed with a refreshed login. Claude Code's later ones only delay the failure. */
-const MAX_AUTHENTICATION_ATTEMPTS = 2;
-
-const UNAUTHENTICATED_OUTCOME: TurnOutcome = {
-  status: 'failed',
-  code: 'agent_unauthenticated',
-  message: 'Set ANTHROPIC_API_KEY for the server, or run `claude` on that machine and sign in.',
-};
 
 export class ClaudeRun implements AgentRun {
   private readonly userMessages = new PassThrough({ objectMode: true });
@@ -186,24 +177,6 @@ export class ClaudeRun implements AgentRun {
       turn.outcome = getResultOutcome(message);
     }
   }
-}
-
-function isAuthenticationFailure(message: SDKMessage): boolean {
-  if (message.type === 'assistant')
-    return !message.parent_tool_use_id && message.error === 'authentication_failed';
-  return (
-    message.type === 'system' &&
-    message.subtype === 'api_retry' &&
-    message.error === 'authentication_failed' &&
-    message.attempt >= MAX_AUTHENTICATION_ATTEMPTS
-  );
-}
-
-function getResultOutcome(result: SDKResultMessage): TurnOutcome {
-  if (result.terminal_reason?.startsWith('aborted_')) return { status: 'interrupted' };
-  if (!result.is_error) return { status: 'completed' };
-  const message = result.subtype === 'success' ? result.result : result.errors.join('\n');
-  return { status: 'failed', code: 'agent_failed', message };
 }
 
 async function createUserMessage({ text, images }: AgentMessage): Promise<SDKUserMessage> {
