@@ -1,37 +1,8 @@
-import { once } from 'node:events';
-import net from 'node:net';
-
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
-
-/** Serves `baseUrl` under `/agents` on loopback, and drops a connection that asks for any other path. */
-async function startSubPathProxy(baseUrl) {
-  const proxy = net.createServer((client) => {
-    const upstream = net.connect(Number(new URL(baseUrl).port), '127.0.0.1');
-    upstream.pipe(client);
-    upstream.on('error', () => client.destroy());
-    client.on('error', () => upstream.destroy()).on('close', () => upstream.destroy());
-    client.on('data', (chunk) => {
-      const text = chunk.toString('latin1');
-      if (/^[A-Z]+ \/(?!agents\/)/.test(text)) return client.destroy();
-      upstream.write(text.replace(/^([A-Z]+) \/agents\//, '$1 /'), 'latin1');
-    });
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
-  return `http://127.0.0.1:${proxy.address().port}/agents`;
-}
-
-async function launchSession({ baseUrl, token, repos, mockModel }, prompt) {
-  mockModel.setScript(prompt, [{ text: 'Done.' }]);
-  const response = await fetch(`${baseUrl}/sessions`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify({ repo: repos[0].path, prompt, model: 'claude-sonnet-5-6' }),
-  });
-  expect(response.status).toBe(201);
-}
+import { launchScriptedSession } from './support/session-steps';
+import { startSubPathProxy } from './support/sub-path-proxy';
 
 test('receives a session on the socket under a sub-path', async ({ openApp, startServers }) => {
   const [studio] = await startServers(1);
@@ -42,7 +13,7 @@ test('receives a session on the socket under a sub-path', async ({ openApp, star
   // 40 is Socket.IO's packet type for an accepted connection.
   await expect.poll(() => frames).toContainEqual(expect.stringMatching(/^40/));
 
-  await launchSession(studio, 'Tidy the changelog');
+  await launchScriptedSession(studio, 'Tidy the changelog', [{ text: 'Done.' }]);
 
   await page.getByRole('button', { name: /^Tidy the changelog/ }).waitFor();
   await expect.poll(() => frames).toContainEqual(expect.stringContaining('Tidy the changelog'));
@@ -66,7 +37,7 @@ test('keeps one server live while another is off', async ({ openApp, startServer
   await page.getByText('No sessions, launch one').waitFor();
 
   await rack.close();
-  await launchSession(studio, 'Tidy the changelog');
+  await launchScriptedSession(studio, 'Tidy the changelog', [{ text: 'Done.' }]);
 
   await page.getByRole('button', { name: /^(Wake|Retry) rack/ }).waitFor();
   await page.getByRole('button', { name: /^Tidy the changelog, Idle/ }).waitFor();

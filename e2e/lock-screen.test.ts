@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { createServer, request as sendRequest } from 'node:http';
-
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createDemoBackend } from '../apps/mobile/dev/demo/create-demo-backend';
@@ -14,8 +11,10 @@ import { createAppServices } from '../apps/mobile/src/services/app-services';
 import { startMockRelay } from '../apps/server/dev/mock-relay';
 import { createAgentAdapters } from '../apps/server/src/services/agents/create-agent-adapters';
 import { createClaudeWorkspace } from '../apps/server/test/sessions/claude-server';
-import { createSessionClient, WAIT_OPTIONS } from '../apps/server/test/sessions/session-client';
+import { createSessionClient } from '../apps/server/test/sessions/session-client';
 import { startTestServer } from '../apps/server/test/support/test-server';
+import { WAIT_OPTIONS } from '../apps/server/test/support/wait-options';
+import { startSubPathProxy } from './support/sub-path-proxy';
 
 // With React Native empty, any attempt to mount a view fails the test.
 vi.mock('react-native', () => ({}));
@@ -65,24 +64,6 @@ async function requestForcePush(server) {
   return server.relay.listPayloads()[0];
 }
 
-/** Serves `port` under /agents/ and nowhere else. */
-async function startSubPathProxy(port: number): Promise<string> {
-  const proxy = createServer((request, response) => {
-    if (!request.url.startsWith('/agents/')) return void response.writeHead(404).end();
-    const { method, headers } = request;
-    const path = request.url.slice('/agents'.length);
-    const upstreamRequest = sendRequest(
-      { host: '127.0.0.1', port, method, headers, path },
-      (upstreamResponse) =>
-        upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers)),
-    );
-    request.pipe(upstreamRequest);
-  }).listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
-  onTestFinished(() => void proxy.close());
-  return `http://127.0.0.1:${proxy.address().port}/agents`;
-}
-
 test('Deny on the lock screen stops a force-push with the app closed', async () => {
   const server = await startServer();
   const pushGateway = await startBackgroundApp(server);
@@ -101,7 +82,7 @@ test('Deny on the lock screen stops a force-push with the app closed', async () 
 
 test('Approve on the lock screen reaches a server under a sub-path', async () => {
   const server = await startServer();
-  const pushGateway = await startBackgroundApp(server, await startSubPathProxy(server.port));
+  const pushGateway = await startBackgroundApp(server, await startSubPathProxy(server.url));
   const payload = await requestForcePush(server);
 
   await pushGateway.pressNotification('approve', payload);

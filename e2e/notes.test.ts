@@ -1,8 +1,7 @@
 import { expect } from 'vitest';
 
-import { createApiClient } from '../apps/server/test/support/api-client';
 import { test } from './support/fixtures';
-import { createDevSessionClient } from './support/session-steps';
+import { createDevSessionClient, launchScriptedSession } from './support/session-steps';
 
 function createNoteScript(notes) {
   return [{ toolCalls: notes.map((input) => ({ type: 'server_tool', name: 'write_note', input })) }];
@@ -25,12 +24,8 @@ test('finds the linked notes that agents wrote on two servers, and opens one fro
     [rack, [{ title: 'Invoice totals', body: 'The rounding happens when an invoice is finalized.' }]],
   ]);
   for (const [server, notes] of notesByServer) {
-    await createApiClient(server.baseUrl, server.token).request('saveAutonomy', {
-      body: { tier: 'medium', spendCapUsd: null, pushAllowlist: [] },
-    });
-    const prompt = `Take notes on ${server.name}`;
-    server.mockModel.setScript(prompt, createNoteScript(notes));
-    await createDevSessionClient(server).launchSession({ prompt });
+    await createDevSessionClient(server).savePolicy({ tier: 'medium' });
+    await launchScriptedSession(server, `Take notes on ${server.name}`, createNoteScript(notes));
   }
   const page = await openApp({ servers });
   await page.getByRole('button', { name: /^Take notes on studio, Idle/ }).waitFor();

@@ -1,4 +1,5 @@
 import { test } from './support/fixtures';
+import { getControl, pressButton } from './support/page-actions';
 
 const PROMPT = 'Explain the rounding';
 const REPLY = 'Totals are rounded once per order.';
@@ -11,13 +12,12 @@ test('shows the fleet and an opened transcript after a cold start with the serve
   const [studio] = servers;
   studio.mockModel.setScript(PROMPT, [{ text: REPLY }]);
   const page = await openApp({ servers });
-  const getButton = (name) => page.getByRole('button', { name }).filter({ visible: true });
 
   await page.getByText('No sessions, launch one').waitFor();
-  await getButton('Launch a session').click();
+  await pressButton(page, 'Launch a session');
   await page.getByLabel('Prompt', { exact: true }).fill(PROMPT);
-  await getButton('Launch on studio').click();
-  await getButton(/^Explain the rounding, Idle/).click();
+  await pressButton(page, 'Launch on studio');
+  await pressButton(page, /^Explain the rounding, Idle/);
   await page.getByText(REPLY).filter({ visible: true }).waitFor();
   // The offline cache writes with a delay.
   await page.waitForFunction((reply) => Object.values(localStorage).join().includes(reply), REPLY);
@@ -25,8 +25,8 @@ test('shows the fleet and an opened transcript after a cold start with the serve
   await studio.close();
   await page.reload();
 
-  await getButton(/^(Wake|Retry) studio/).waitFor();
-  await page.getByText(/^Last seen .* ago$/).waitFor();
-  await getButton(/^Explain the rounding/).click();
+  await getControl(page, 'button', /^(Wake|Retry) studio/).waitFor();
+  await page.getByText(/^Last seen (just now|.* ago)$/).waitFor();
+  await pressButton(page, /^Explain the rounding/);
   await page.getByText(REPLY).filter({ visible: true }).waitFor();
 });

@@ -2,14 +2,11 @@ import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
-
-function click(page: Page, role: 'button' | 'tab' | 'radio', name: string | RegExp) {
-  return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last().click();
-}
+import { getControl, pressButton } from './support/page-actions';
 
 async function openServerSettings(page: Page) {
-  await click(page, 'tab', 'Settings');
-  await click(page, 'button', /^studio .*127\.0\.0\.1/);
+  await getControl(page, 'tab', 'Settings').click();
+  await pressButton(page, /^studio .*127\.0\.0\.1/);
 }
 
 async function getAutonomyResponse({ baseUrl, token }) {
@@ -19,8 +16,8 @@ async function getAutonomyResponse({ baseUrl, token }) {
 test('copies the install command on a fresh install without calling any server', async ({ openApp }) => {
   const page = await openApp();
 
-  await click(page, 'button', 'Set up a server');
-  await click(page, 'button', 'Copy the install command');
+  await pressButton(page, 'Set up a server');
+  await pressButton(page, 'Copy the install command');
 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/npm run server$/);
   const foreignUrls = await page.evaluate(() =>
@@ -35,13 +32,13 @@ test('copies the install command on a fresh install without calling any server',
 test('adds a typed server after a rejected token is corrected', async ({ openApp, startServers }) => {
   const [studio] = await startServers(1);
   const page = await openApp();
-  await click(page, 'button', 'Add server');
+  await pressButton(page, 'Add server');
   await page.getByRole('textbox', { name: 'Address' }).fill(studio.baseUrl.replace('http://', ''));
-  await click(page, 'button', 'Test and save');
+  await pressButton(page, 'Test and save');
   await page.getByText('The server needs a valid token (401)').waitFor();
 
   await page.getByLabel('Access token (optional)', { exact: true }).fill(`Bearer ${studio.token} `);
-  await click(page, 'button', 'Test again');
+  await pressButton(page, 'Test again');
 
   await page.getByText('No sessions, launch one').waitFor();
 });
@@ -50,10 +47,10 @@ test('saves nothing when the address refuses the connection', async ({ openApp, 
   const [studio] = await startServers(1);
   await studio.close();
   const page = await openApp();
-  await click(page, 'button', 'Add server');
+  await pressButton(page, 'Add server');
   await page.getByRole('textbox', { name: 'Address' }).fill(studio.baseUrl);
 
-  await click(page, 'button', 'Test and save');
+  await pressButton(page, 'Test and save');
   await page.getByText('Couldn’t connect').waitFor();
   await page.reload();
 
@@ -70,7 +67,7 @@ test('pairs from the link that launched the app', async ({ openApp, startServers
   });
   const page = await openApp({ deepLink: `pennant://pair?${query}` });
 
-  await click(page, 'button', 'Pair and save');
+  await pressButton(page, 'Pair and save');
 
   await page.getByText('No sessions, launch one').waitFor();
 });
@@ -80,9 +77,9 @@ test('saves the tier and the spend cap on the server', async ({ openApp, startSe
   const page = await openApp({ servers });
   await openServerSettings(page);
 
-  await click(page, 'radio', 'Medium');
+  await getControl(page, 'radio', 'Medium').click();
   await page.getByLabel('Spend cap per run').fill('2,50');
-  await click(page, 'button', 'Save spend cap');
+  await pressButton(page, 'Save spend cap');
 
   await page.getByText('Spend cap set to $2.50').waitFor();
   const response = await getAutonomyResponse(servers[0]);
@@ -94,8 +91,8 @@ test('revokes the token of a deleted server', async ({ openApp, startServers }) 
   const page = await openApp({ servers });
   await openServerSettings(page);
 
-  await click(page, 'button', 'Delete server');
-  await click(page, 'button', 'Delete');
+  await pressButton(page, 'Delete server');
+  await pressButton(page, 'Delete');
 
   await page.getByRole('button', { name: 'Try the demo' }).waitFor();
   expect((await getAutonomyResponse(servers[0])).status).toBe(401);
@@ -107,9 +104,9 @@ test('revokes another paired device', async ({ openApp, startServers }) => {
   const page = await openApp({ servers: [studio] });
   await openServerSettings(page);
 
-  await click(page, 'button', 'Paired devices');
-  await click(page, 'button', 'Revoke Old tablet');
-  await click(page, 'button', 'Revoke');
+  await pressButton(page, 'Paired devices');
+  await pressButton(page, 'Revoke Old tablet');
+  await pressButton(page, 'Revoke');
 
   await page.getByText('Old tablet was revoked').waitFor();
   expect((await getAutonomyResponse({ ...studio, token })).status).toBe(401);

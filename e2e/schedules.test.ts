@@ -1,6 +1,6 @@
-import { expect } from 'vitest';
-
+import { createApiClient } from '../apps/server/test/support/api-client';
 import { test } from './support/fixtures';
+import { getControl, pressButton } from './support/page-actions';
 
 const PROMPT = 'Update the dependencies';
 
@@ -9,25 +9,22 @@ test('starts a scheduled launch and lists it as launched', async ({ openApp, sta
   const [{ baseUrl, token, mockModel }] = servers;
   mockModel.setScript(PROMPT, [{ text: 'Everything is up to date.' }]);
   const page = await openApp({ servers });
-  const getButton = (name) => page.getByRole('button', { name }).filter({ visible: true });
 
-  await getButton('Schedules').click();
-  await getButton('Schedule a launch').click();
+  await pressButton(page, 'Schedules');
+  await pressButton(page, 'Schedule a launch');
   await page.getByLabel('Prompt', { exact: true }).fill(PROMPT);
   const launchResponse = page.waitForResponse((response) => response.request().method() === 'POST');
-  await getButton('Schedule on studio').click();
+  await pressButton(page, 'Schedule on studio');
   const schedule = await (await launchResponse).json();
-  await getButton(/Once.*Update the dependencies/).waitFor();
+  await getControl(page, 'button', /Once.*Update the dependencies/).waitFor();
 
   // The picker's resolution is one minute, so the start time is brought forward through the API.
-  const updateResponse = await fetch(`${baseUrl}/schedules/${schedule.id}`, {
-    method: 'PATCH',
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify({ runAt: new Date(Date.now() + 3_000).toISOString() }),
+  await createApiClient(baseUrl, token).request('updateSchedule', {
+    params: { id: schedule.id },
+    body: { runAt: new Date(Date.now() + 3_000).toISOString() },
   });
-  expect(updateResponse.status).toBe(200);
 
-  await getButton(/Launched.*Update the dependencies/).click();
-  await getButton('Open session').click();
+  await pressButton(page, /Launched.*Update the dependencies/);
+  await pressButton(page, 'Open session');
   await page.getByText('Everything is up to date.').filter({ visible: true }).first().waitFor();
 });

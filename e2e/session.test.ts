@@ -5,7 +5,8 @@ import path from 'node:path';
 import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
-import { createDevSessionClient, getControl, getVisibleText, openSession } from './support/session-steps';
+import { getControl, getVisibleText, pressButton } from './support/page-actions';
+import { createDevSessionClient, launchScriptedSession, openSession } from './support/session-steps';
 
 test('changes a file on disk after adding a server, launching, answering and approving', async ({
   openApp,
@@ -13,23 +14,23 @@ test('changes a file on disk after adding a server, launching, answering and app
 }) => {
   const [studio] = await startServers(1);
   const page = await openApp();
-  await getControl(page, 'button', 'Add server').click();
+  await pressButton(page, 'Add server');
   await getControl(page, 'textbox', 'Address').fill(studio.baseUrl);
   await page.getByLabel('Access token (optional)', { exact: true }).fill(studio.token);
-  await getControl(page, 'button', 'Test and save').click();
+  await pressButton(page, 'Test and save');
 
   await getVisibleText(page, 'No sessions, launch one').waitFor();
-  await getControl(page, 'button', 'Launch a session').click();
-  await getControl(page, 'button', /^Repo:/).click();
+  await pressButton(page, 'Launch a session');
+  await pressButton(page, /^Repo:/);
   await getControl(page, 'radio', /^storefront/).click();
   await getControl(page, 'textbox', 'Prompt').fill('Fix the discount rounding');
   const launchResponse = page.waitForResponse((response) => response.status() === 201);
-  await getControl(page, 'button', /^Launch on /).click();
+  await pressButton(page, /^Launch on /);
   const { id } = await (await launchResponse).json();
 
   await openSession(page, 'Fix the discount rounding');
   await getControl(page, 'radio', /^Always down/).click();
-  await getControl(page, 'button', 'Answer').click();
+  await pressButton(page, 'Answer');
   await page
     .getByLabel(/^Added line \d+: +return Math.floor/)
     .last()
@@ -37,7 +38,7 @@ test('changes a file on disk after adding a server, launching, answering and app
   const { worktree } = await createDevSessionClient(studio).getSession(id);
   const readSource = () => readFileSync(path.join(worktree, 'src/cart.js'), 'utf8');
   expect(readSource()).not.toContain('Math.floor');
-  await getControl(page, 'button', 'Approve').click();
+  await pressButton(page, 'Approve');
 
   await expect.poll(readSource).toContain('Math.floor');
 });
@@ -61,14 +62,14 @@ test('shows the result of an unattended run, then commits and pushes it', async 
   const page = await openApp({ servers: [studio] });
 
   await openSession(page, 'Add a changelog');
-  await getControl(page, 'button', 'View result').click();
+  await pressButton(page, 'View result');
   await getVisibleText(page, '1 file changed').waitFor();
   await getVisibleText(page, 'No tags exist.').waitFor();
-  await getControl(page, 'button', /^CHANGELOG.md 2 added, 0 removed/).click();
+  await getControl(page, 'button', /^CHANGELOG.md 2 added, 0 removed/).waitFor();
   await page.getByLabel('Added line 2: First release.').waitFor();
-  await getControl(page, 'button', 'Commit').click();
-  await getControl(page, 'button', 'Commit changes').click();
-  await getControl(page, 'button', 'Push').click();
+  await pressButton(page, 'Commit');
+  await pressButton(page, 'Commit changes');
+  await pressButton(page, 'Push');
   await getVisibleText(page, /^Pushed /).waitFor();
 
   const { branch } = await client.getSession(id);
@@ -81,10 +82,9 @@ test('shows the result of an unattended run, then commits and pushes it', async 
 test('runs an action once when the response to its approval is lost', async ({ openApp, startServers }) => {
   const [studio] = await startServers(1);
   const client = createDevSessionClient(studio);
-  studio.mockModel.setScript('Count the runs', [
+  const { id } = await launchScriptedSession(studio, 'Count the runs', [
     { toolCalls: [{ type: 'shell', command: 'echo run >> runs.txt' }] },
   ]);
-  const { id } = await client.launchSession({ prompt: 'Count the runs' });
   const page = await openApp({ servers: [studio] });
   await page.route('**/decision', async (route) => {
     await route.fetch();
@@ -93,7 +93,7 @@ test('runs an action once when the response to its approval is lost', async ({ o
 
   await openSession(page, 'Count the runs');
   await getControl(page, 'button', 'Deny with a message').waitFor();
-  await getControl(page, 'button', 'Approve').click();
+  await pressButton(page, 'Approve');
 
   await getControl(page, 'img', 'Approved by you').waitFor();
   const { worktree } = await client.waitForStatus(id, 'idle');
@@ -106,16 +106,15 @@ test('runs a confirmed shell command in the worktree and shows its output', asyn
 }) => {
   const [studio] = await startServers(1);
   const client = createDevSessionClient(studio);
-  studio.mockModel.setScript('Say hello', [{ text: 'Hello.' }]);
-  const { id } = await client.launchSession({ prompt: 'Say hello' });
+  const { id } = await launchScriptedSession(studio, 'Say hello', [{ text: 'Hello.' }]);
   const { worktree } = await client.waitForStatus(id, 'idle');
   const page = await openApp({ servers: [studio] });
   await openSession(page, 'Say hello');
 
-  await getControl(page, 'button', 'Shell mode').click();
+  await pressButton(page, 'Shell mode');
   await getControl(page, 'textbox', 'Shell command').fill('touch "a b" && echo $((6 * 7))');
-  await getControl(page, 'button', 'Run command').click();
-  await getControl(page, 'button', 'Run').click();
+  await pressButton(page, 'Run command');
+  await pressButton(page, 'Run');
 
   await getVisibleText(page, '42').waitFor();
   expect(existsSync(path.join(worktree, 'a b'))).toBe(true);

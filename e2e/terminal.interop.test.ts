@@ -1,5 +1,5 @@
 import { test } from './support/fixtures';
-import { getControl } from './support/session-steps';
+import { pressButton } from './support/page-actions';
 import { openTerminal } from './support/terminal-steps';
 
 test('keeps its position in less across a reconnect', async ({ openApp, startServers }) => {
@@ -24,7 +24,7 @@ test('shows top again after a reconnect, and returns to the shell', async ({ ope
   await terminal.runCommand('top -p $$; echo "result $((6 * 7))"');
   await terminal.waitForOutput(/PID\s+USER/);
 
-  await getControl(page, 'button', 'Back').click();
+  await pressButton(page, 'Back');
   const reopenedTerminal = await openTerminal(page, 'rack');
   await reopenedTerminal.waitForOutput(/PID\s+USER/);
   await reopenedTerminal.runCommand('q');

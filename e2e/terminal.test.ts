@@ -1,8 +1,8 @@
 import { test } from './support/fixtures';
-import { getControl } from './support/session-steps';
+import { pressButton } from './support/page-actions';
 import { openTerminal } from './support/terminal-steps';
 
-test('comes back with its screen after a cold start', async ({ openApp, startServers }) => {
+test('restores its screen after a cold start', async ({ openApp, startServers }) => {
   const page = await openApp({ servers: await startServers(2) });
   const terminal = await openTerminal(page, 'rack');
   await terminal.runCommand('echo "result $((6 * 7))"');
@@ -16,10 +16,10 @@ test('comes back with its screen after a cold start', async ({ openApp, startSer
 test('stops endless output with Ctrl-C', async ({ openApp, startServers }) => {
   const page = await openApp({ servers: await startServers(1) });
   const terminal = await openTerminal(page, 'studio');
-  await terminal.runCommand('yes flood');
-  await terminal.waitForOutput(/^flood\s*$/);
+  await terminal.runCommand('yes repeated');
+  await terminal.waitForOutput(/^repeated\s*$/);
 
-  await getControl(page, 'button', 'Control C').click();
+  await pressButton(page, 'Control C');
   await terminal.runCommand('echo "result $((6 * 7))"');
 
   await terminal.waitForOutput('result 42');

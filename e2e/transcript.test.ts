@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
-import { createDevSessionClient, getControl, getVisibleText, openSession } from './support/session-steps';
+import { getControl, getVisibleText, pressButton } from './support/page-actions';
+import { createDevSessionClient, launchScriptedSession, openSession } from './support/session-steps';
 
 const EVENT_COUNT = 2000;
 /** A 568-point screen with its keyboard open. */
@@ -10,8 +11,7 @@ const KEYBOARD_VIEWPORT = { width: 320, height: 310 };
 async function openLongTranscript(openApp, startServers) {
   const [studio] = await startServers(1);
   const client = createDevSessionClient(studio);
-  studio.mockModel.setScript('Say hello', [{ text: 'Hello.' }]);
-  const { id } = await client.launchSession({ prompt: 'Say hello' });
+  const { id } = await launchScriptedSession(studio, 'Say hello', [{ text: 'Hello.' }]);
   await client.waitForStatus(id, 'idle');
   const appendText = (text) => studio.services.transcripts.appendEvent(id, { kind: 'assistant', text });
   studio.services.publisher.runTransaction(() => {
@@ -52,7 +52,7 @@ test('offers Jump to latest instead of following after scrolling up', async ({ o
   await getControl(page, 'button', 'Jump to latest').waitFor();
 
   appendText('Live');
-  await getControl(page, 'button', 'Jump to latest').click();
+  await pressButton(page, 'Jump to latest');
 
   await waitUntilReachable(getVisibleText(page, 'Live'));
 });
@@ -73,10 +73,9 @@ test('keeps the input, Send and Approve reachable in the space above a small key
   startServers,
 }) => {
   const [studio] = await startServers(1);
-  studio.mockModel.setScript('Install it', [
+  await launchScriptedSession(studio, 'Install it', [
     { toolCalls: [{ type: 'shell', command: 'npm install decimal.js' }] },
   ]);
-  await createDevSessionClient(studio).launchSession({ prompt: 'Install it' });
   const page = await openApp({ servers: [studio], device: 'smallPhone', textScale: 1.5 });
   await openSession(page, 'Install it');
   await getControl(page, 'button', 'Deny with a message').waitFor();

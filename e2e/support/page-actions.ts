@@ -5,6 +5,19 @@ const QUIET_PERIOD_MS = 120;
 /** A streaming transcript or a spinner never stops changing. */
 const SETTLE_TIMEOUT_MS = 900;
 
+/** Sheets and covered screens stay in the DOM, so only a visible control counts. */
+export function getControl(page: Page, role: Parameters<Page['getByRole']>[0], name: string | RegExp) {
+  return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+}
+
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return getControl(page, 'button', name).click();
+}
+
 /** The topmost visible control of any role whose accessible name starts with `namePrefix`. */
 export function findControl(page: Page, namePrefix: string) {
   const name = new RegExp(`^${namePrefix.replace(/[^\w ]/g, '\\$&')}`);

@@ -4,15 +4,7 @@ import { expect } from 'vitest';
 import type { DevServer } from '../../apps/server/dev/start-dev-servers';
 import { createSessionClient } from '../../apps/server/test/sessions/session-client';
 import { createApiClient } from '../../apps/server/test/support/api-client';
-
-/** Sheets and covered screens stay in the DOM, so only a visible control counts. */
-export function getControl(page: Page, role: Parameters<Page['getByRole']>[0], name: string | RegExp) {
-  return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
-}
-
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
-}
+import { pressButton } from './page-actions';
 
 export function createDevSessionClient({ baseUrl, token, repos: [repo] }: DevServer) {
   expect.assert(repo);
@@ -23,5 +15,15 @@ export function createDevSessionClient({ baseUrl, token, repos: [repo] }: DevSer
 }
 
 export function openSession(page: Page, title: string) {
-  return getControl(page, 'button', new RegExp(`^(Open )?${title}`)).click();
+  return pressButton(page, new RegExp(`^(Open )?${title}`));
+}
+
+/** Launches `prompt` through the API, with `script` as the model's replies. */
+export function launchScriptedSession(
+  server: DevServer,
+  prompt: string,
+  script: Parameters<DevServer['mockModel']['setScript']>[1],
+) {
+  server.mockModel.setScript(prompt, script);
+  return createDevSessionClient(server).launchSession({ prompt });
 }

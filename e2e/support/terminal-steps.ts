@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 
-import { getControl } from './session-steps';
+import { pressButton } from './page-actions';
 
 export async function openTerminal(page: Page, machineName: string) {
-  await getControl(page, 'button', new RegExp(`terminal.*${machineName}`, 'i')).click();
+  await pressButton(page, new RegExp(`terminal.*${machineName}`, 'i'));
   await page.getByText(`${machineName} · home folder`).waitFor();
   const input = page.getByRole('textbox', { name: 'Terminal input' });
   const output = page.getByRole('log', { name: 'Terminal output' });
