@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +30,8 @@ export function FanOutList<Item extends { key: string }>({
   const { results, refetch } = query;
   const insets = useSafeAreaInsets();
   const [isRefreshing, refreshList] = usePendingAction(refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const { headerDivider, handleScroll } = useHeaderDivider();
 
   if (items.length === 0 && results.length > 0 && results.every(({ error }) => error !== null)) {
@@ -53,6 +56,7 @@ export function FanOutList<Item extends { key: string }>({
     <>
       {headerDivider}
       <FlashList
+        ref={listRef}
         onScroll={handleScroll}
         data={items}
         renderItem={renderItem}

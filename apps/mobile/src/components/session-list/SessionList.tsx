@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,6 +58,8 @@ export function SessionList({
     () => listFleetRequests(entries).filter(({ session }) => session.id !== selectedSessionId),
     [entries, selectedSessionId],
   );
+  const listRef = useRef<FlashListRef<SessionListItem>>(null);
+  useScrollToTop(listRef);
   const { headerDivider, handleScroll } = useHeaderDivider();
   const isEmpty = items.every(
     ({ type, entry }) => type === 'empty' || (type === 'machine' && entry.status === 'online'),
@@ -115,6 +118,7 @@ export function SessionList({
     <>
       {headerDivider}
       <FlashList
+        ref={listRef}
         onScroll={handleScroll}
         data={isEmpty ? [] : items}
         renderItem={renderItem}
