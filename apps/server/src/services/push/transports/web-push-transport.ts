@@ -22,7 +22,7 @@ export async function sendWebPush(
     TTL: PUSH_LIFETIME_SECONDS,
     urgency: payload.type === 'removal' ? 'normal' : 'high',
   });
-  const { status } = await postRequest(endpoint, { headers, body, signal });
+  const { status } = await postRequest(endpoint, { headers, body: new Uint8Array(body), signal });
   if (status >= 300) {
     const failure = status === 404 || status === 410 ? 'dead_registration' : classifyHttpStatus(status);
     throw new DeliveryError(failure, `${new URL(endpoint).host} answered ${status}`);
