@@ -119,7 +119,7 @@ test("ends an agent's command at a clean shutdown", async () => {
   expect(readProcess(pid)).toBeUndefined();
 });
 
-test('spares an unrelated process that reuses the pid of an orphan', async () => {
+test('does not end an unrelated process that reuses the pid of an orphan', async () => {
   const unrelatedProcess = spawn('sleep', ['600'], { detached: true });
   onTestFinished(() => void unrelatedProcess.kill());
   const pid = Number(unrelatedProcess.pid);
