@@ -1,8 +1,6 @@
 import type { ActionCategory, TestEvidence } from '@pennant/shared';
 
 import type { ClassificationContext } from '../permissions/classification';
-import { analyzeTestRun } from './analyze-test-run';
-import { classifyCommand } from '../permissions/classifier/classify-command';
 import type { CompletedAction } from './completed-actions';
 
 const FILE_CHANGING_CATEGORIES: ActionCategory[] = ['edit', 'irreversible'];
@@ -16,6 +14,9 @@ export async function findTestEvidence(
   lastModifiedAt: string | null,
   context: ClassificationContext,
 ): Promise<TestEvidence | null> {
+  // Imported on first use, which keeps the shell parser out of the server's start.
+  const { analyzeTestRun } = await import('./analyze-test-run');
+  const { classifyCommand } = await import('../permissions/classifier/classify-command');
   const laterCommands: string[] = [];
   for (const action of latestActions) {
     if (action.kind === 'edit' || (lastModifiedAt !== null && action.endedAt < lastModifiedAt)) {

@@ -1,9 +1,10 @@
+import type { AgentAction } from '../agents/agent-action';
 import { AttachmentStore } from '../attachments/attachment-store';
 import { AllowRuleStore } from '../autonomy/allow-rule-store';
 import { AutonomyStore } from '../autonomy/autonomy-store';
 import { RateLimitStore } from '../models/rate-limit-store';
 import { ActionEvaluator } from '../permissions/action-evaluator';
-import { classifyAction } from '../permissions/classifier/classify-action';
+import type { ClassificationContext } from '../permissions/classification';
 import { PermissionBroker } from '../permissions/permission-broker';
 import { QuestionBroker } from '../permissions/question-broker';
 import type { ServiceContext } from '../service-context';
@@ -16,6 +17,12 @@ import { MessageQueue } from './message-queue';
 import { SessionLifecycle } from './session-lifecycle';
 import { SessionStore } from './session-store';
 import { SessionViews } from './session-views';
+
+/** Keeps the shell parser and the rules, a sixth of the bundle, out of the server's start. */
+async function classifyActionLazily(action: AgentAction, context: ClassificationContext) {
+  const { classifyAction } = await import('../permissions/classifier/classify-action');
+  return classifyAction(action, context);
+}
 
 /** The stored state of sessions and the approval path. None of it depends on who runs the agent. */
 export function createSessionStores({ config, database, eventBus, logger, machineId }: ServiceContext) {
@@ -60,7 +67,7 @@ export function createSessionStores({ config, database, eventBus, logger, machin
       questions,
       machineName: config.machineName,
     }),
-    evaluator: new ActionEvaluator({ ...stores, classifyAction, directories, logger }),
+    evaluator: new ActionEvaluator({ ...stores, classifyAction: classifyActionLazily, directories, logger }),
     usage: new UsageService({ ...stores, database, machineId }),
     attachments: new AttachmentStore(database, config.dataDirectory),
     rateLimits: new RateLimitStore(),
