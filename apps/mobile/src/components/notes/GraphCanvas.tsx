@@ -133,6 +133,7 @@ export function GraphCanvas({ layout, colorByProject, selectedNode, onSelect }: 
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, minHeight: 240, overflow: 'hidden' },
+  // The canvas takes every drag, so it must leave part of the scrolling content in reach on a small screen.
+  canvas: { flex: 1, minHeight: 150, overflow: 'hidden' },
   controls: { position: 'absolute', top: 0, right: 0 },
 });

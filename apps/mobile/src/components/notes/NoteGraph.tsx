@@ -62,7 +62,7 @@ export function NoteGraph({ matches, recentItems, openedKey, onOpen }: NoteGraph
         {[...colorByProject].slice(0, chartColors.length).map(([project, color], index) => (
           <View key={project} style={styles.legendEntry}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Text variant="secondary" color="textTertiary" numberOfLines={1}>
+            <Text variant="secondary" color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {index === chartColors.length - 1 && colorByProject.size > chartColors.length
                 ? t('graph.otherProjects')
                 : project}
