@@ -35,7 +35,8 @@ async function openNotesTab(options) {
   return app;
 }
 
-afterEach(() => jest.useRealTimers());
+// One clock for the whole file: rendering the tabs never settles after a switch from fake to real timers.
+beforeEach(() => jest.useFakeTimers());
 
 test('shows the results of one server and names another that refuses', async () => {
   const backend = new FakeBackend();
@@ -46,13 +47,12 @@ test('shows the results of one server and names another that refuses', async () 
 
   fireEvent.changeText(screen.getByLabelText('Search notes'), 'rounding');
 
-  await waitFor(() => expect(screen.queryByText('Tax by region')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Tax by region')).not.toBeOnTheScreen());
   expect(screen.getByText('Money rounding')).toBeOnTheScreen();
   expect(await screen.findByText(/rack.*unreachable/)).toBeOnTheScreen();
 });
 
 test('shows the results of one server at once, and names an unresponsive one at the timeout', async () => {
-  jest.useFakeTimers();
   const backend = new FakeBackend();
   addServer(backend, 'studio', [createNote('Money rounding')]);
   addServer(backend, 'rack', []).availability = 'unresponsive';

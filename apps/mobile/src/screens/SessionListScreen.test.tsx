@@ -235,7 +235,7 @@ describe('an offline machine', () => {
   test('has no request in Needs you', async () => {
     await renderWithRackOff();
 
-    await waitFor(() => expect(screen.queryByText('npm install decimal.js')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('npm install decimal.js')).not.toBeOnTheScreen());
   });
 
   test('offers no Wake when it does not support it', async () => {
