@@ -5,6 +5,8 @@ const PREVIEW_SETUP = 'e2e/support/global-setup.ts';
 
 export default defineConfig({
   test: {
+    // The default leaves one core unused, which is half of a two-core machine.
+    maxWorkers: '100%',
     // Tests start real agent processes and browsers, which are slow on a loaded machine.
     testTimeout: 90_000,
     hookTimeout: 90_000,

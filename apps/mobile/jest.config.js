@@ -30,5 +30,7 @@ function createProject(platform) {
 module.exports = {
   // The first test of a file transforms React Native's lazily loaded modules when the cache is cold.
   testTimeout: 90_000,
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [createProject('ios'), createProject('android')],
 };
