@@ -15,11 +15,9 @@ import { i18n } from '../../locales/i18n';
 export const launchFormSchema = z.object({
   serverId: z.string(),
   repo: z.string().min(1),
-  prompt: z
-    .string()
-    .max(MAX_TEXT_LENGTH, {
-      error: () => i18n.t('launch:prompt.tooLong', { limit: formatCount(MAX_TEXT_LENGTH) }),
-    }),
+  prompt: z.string().max(MAX_TEXT_LENGTH, {
+    error: () => i18n.t('launch:prompt.tooLong', { limit: formatCount(MAX_TEXT_LENGTH) }),
+  }),
   model: z.string().min(1),
   agentType: agentTypeSchema.optional(),
   /** Null creates a worktree. */
