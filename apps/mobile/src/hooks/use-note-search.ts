@@ -5,7 +5,9 @@ import type { Server } from '../stores/server-store';
 import { useAppServices } from './use-app-services';
 import { useFanOutQuery } from './use-fan-out-query';
 
-const RESULT_LIMIT = 200;
+const MATCH_LIMIT = 50;
+/** Larger, because the graph finds the neighbors of a match among the recent notes. */
+const RECENT_NOTE_LIMIT = 200;
 const STORED_SNIPPET_LENGTH = 160;
 
 export interface NoteItem extends NoteSearchResult {
@@ -35,7 +37,8 @@ function searchStoredNotes(entries: { data: BrainNote; updatedAt: number }[], se
  */
 export function useNoteSearch(searchText: string, { enabled }: { enabled: boolean }) {
   const { offlineCache } = useAppServices();
-  const query = useFanOutQuery('searchNotes', { query: { q: searchText, limit: RESULT_LIMIT } }, { enabled });
+  const limit = searchText === '' ? RECENT_NOTE_LIMIT : MATCH_LIMIT;
+  const query = useFanOutQuery('searchNotes', { query: { q: searchText, limit } }, { enabled });
   /** Keeps a server's previous results on screen while the user types. */
   const previousNotesByServerId = useRef(new Map<string, NoteSearchResult[]>()).current;
 
