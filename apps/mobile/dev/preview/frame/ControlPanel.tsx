@@ -11,17 +11,23 @@ interface ControlPanelProps {
   servers: PreviewServer[];
   selectedDevice: Device;
   onSelectDevice: (device: Device) => void;
+  /** The app's window has no `previewControls` until it has loaded. */
+  isAppLoaded: boolean;
+  onRestartApp: () => void;
   getAppWindow: () => Window | null | undefined;
 }
 
-export function ControlPanel({ servers, selectedDevice, onSelectDevice, getAppWindow }: ControlPanelProps) {
-  function restartApp() {
-    getAppWindow()?.location.reload();
-  }
-
+export function ControlPanel({
+  servers,
+  selectedDevice,
+  onSelectDevice,
+  isAppLoaded,
+  onRestartApp,
+  getAppWindow,
+}: ControlPanelProps) {
   function eraseAppData() {
     eraseAppStorage();
-    restartApp();
+    onRestartApp();
   }
 
   function openDeepLink(formData: FormData) {
@@ -43,7 +49,11 @@ export function ControlPanel({ servers, selectedDevice, onSelectDevice, getAppWi
           </div>
         ))}
       </dl>
-      <button className="primary" onClick={() => getAppWindow()?.previewControls.connectServers(servers)}>
+      <button
+        className="primary"
+        disabled={!isAppLoaded}
+        onClick={() => getAppWindow()?.previewControls.connectServers(servers)}
+      >
         Connect dev servers
       </button>
 
@@ -64,14 +74,14 @@ export function ControlPanel({ servers, selectedDevice, onSelectDevice, getAppWi
         ))}
       </div>
       <div className="row">
-        <button onClick={restartApp}>Restart app</button>
+        <button onClick={onRestartApp}>Restart app</button>
         <button onClick={eraseAppData}>Erase app data</button>
       </div>
 
       <h2>Deep link</h2>
       <form className="row" action={openDeepLink}>
         <input name="url" aria-label="Deep link" placeholder="pennant://" required />
-        <button>Open</button>
+        <button disabled={!isAppLoaded}>Open</button>
       </form>
     </aside>
   );

@@ -13,6 +13,7 @@ const RESERVED_HEIGHT = 64;
 /** The app runs in an iframe so that its window has the device's dimensions. */
 export function PreviewPage({ servers }: { servers: PreviewServer[] }) {
   const [device, setDevice] = useState<Device>(DEVICES.phone);
+  const [isAppLoaded, setIsAppLoaded] = useState(false);
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const viewport = useWindowDimensions();
   const scale = Math.min(
@@ -20,6 +21,11 @@ export function PreviewPage({ servers }: { servers: PreviewServer[] }) {
     (viewport.width - RESERVED_WIDTH) / device.width,
     (viewport.height - RESERVED_HEIGHT) / device.height,
   );
+
+  function restartApp() {
+    setIsAppLoaded(false);
+    iframeRef.current?.contentWindow?.location.reload();
+  }
 
   return (
     <main>
@@ -34,12 +40,15 @@ export function PreviewPage({ servers }: { servers: PreviewServer[] }) {
           width={device.width}
           height={device.height}
           style={{ scale }}
+          onLoad={() => setIsAppLoaded(true)}
         />
       </div>
       <ControlPanel
         servers={servers}
         selectedDevice={device}
         onSelectDevice={setDevice}
+        isAppLoaded={isAppLoaded}
+        onRestartApp={restartApp}
         getAppWindow={() => iframeRef.current?.contentWindow}
       />
     </main>

@@ -120,3 +120,8 @@ button:active {
   background: var(--text);
   color: var(--surface);
 }
+
+button:disabled {
+  cursor: progress;
+  opacity: 0.5;
+}
