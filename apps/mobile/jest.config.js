@@ -12,13 +12,13 @@ const UNTRANSPILED_PACKAGES = [
   'd3-[^/]+',
 ];
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
@@ -32,5 +32,9 @@ module.exports = {
   testTimeout: 90_000,
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: '100%',
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    // Only screens, components and native adapters depend on the platform.
+    createProject('android', ['**/*.test.tsx', '**/platform/**/*.test.ts']),
+  ],
 };
