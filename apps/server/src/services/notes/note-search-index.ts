@@ -1,6 +1,9 @@
 import type { Database } from '../../db/database';
 import { listTerms, type Phrase } from './tokenize';
 
+/** Scoring costs about 1 µs per match, and tells little about a query that matches more notes than this. */
+const MAX_SCORED_MATCH_COUNT = 1000;
+
 interface IndexedNote {
   searchRowId: number;
   title: string;
@@ -12,7 +15,8 @@ interface IndexedNote {
 export class NoteSearchIndex {
   private readonly upsertStatement;
   private readonly deleteStatement;
-  private readonly searchStatement;
+  private readonly bestMatchStatement;
+  private readonly newestMatchStatement;
 
   constructor({ $client: connection }: Database) {
     this.upsertStatement = connection.prepare(
@@ -20,9 +24,14 @@ export class NoteSearchIndex {
     );
     this.deleteStatement = connection.prepare('DELETE FROM note_search WHERE rowid = ?');
     // The bm25 arguments weigh the title, project and body columns.
-    this.searchStatement = connection
+    this.bestMatchStatement = connection
       .prepare<[string, number], number>(
         'SELECT rowid FROM note_search WHERE note_search MATCH ? ORDER BY bm25(note_search, 10, 2, 1) LIMIT ?',
+      )
+      .pluck();
+    this.newestMatchStatement = connection
+      .prepare<[string, number], number>(
+        'SELECT rowid FROM note_search WHERE note_search MATCH ? ORDER BY rowid DESC LIMIT ?',
       )
       .pluck();
   }
@@ -41,6 +50,12 @@ export class NoteSearchIndex {
       return [];
     }
     // A term holds no quote, so nothing in it is FTS5 syntax.
-    return this.searchStatement.all(phrases.map((phrase) => `"${phrase.join(' ')}"*`).join(' AND '), limit);
+    const expression = phrases.map((phrase) => `"${phrase.join(' ')}"*`).join(' AND ');
+    const newestRowIds = this.newestMatchStatement.all(expression, MAX_SCORED_MATCH_COUNT + 1);
+    if (newestRowIds.length <= MAX_SCORED_MATCH_COUNT) {
+      return this.bestMatchStatement.all(expression, limit);
+    }
+    const titleRowIds = this.newestMatchStatement.all(`title : (${expression})`, limit);
+    return [...new Set([...titleRowIds, ...newestRowIds])].slice(0, limit);
   }
 }

@@ -140,3 +140,13 @@ describe('links', () => {
     expect(notes.getNote(ids[0]).links).toEqual([]);
   });
 });
+
+test('ranks an old title match first, then the newest notes, when over 1,000 notes match', () => {
+  const laterNotes = Array.from({ length: 1001 }, (_, index) => [`Note ${index}`, 'About rounding.']);
+  const { searchTitles } = createNotes({
+    'Money rounding': 'Do it once.',
+    ...Object.fromEntries(laterNotes),
+  });
+
+  expect(searchTitles('round').slice(0, 3)).toEqual(['Money rounding', 'Note 1000', 'Note 999']);
+});
